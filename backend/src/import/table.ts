@@ -1,0 +1,87 @@
+import { foldText } from '@waybills/domain';
+import Papa from 'papaparse';
+
+import { Mistake } from '../admin/mistake';
+
+/** A column that an import reads. It is found under its own name or any of the others. */
+export type Column = { required?: boolean; otherNames?: readonly string[] };
+export type Columns<Name extends string> = Record<Name, Column>;
+
+/** Rows are numbered as a spreadsheet shows them. A blank cell is left out. */
+export type Row<Name extends string> = { number: number; cells: Partial<Record<Name, string>> };
+export type BadRow = { number: number; problem: string };
+export type Table<Name extends string> = { rows: Row<Name>[]; badRows: BadRow[]; unusedHeadings: string[] };
+
+type Header<Name> = { number: number; delimiter: string; headings: string[]; names: (Name | undefined)[] };
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const ROWS_BEFORE_HEADER = 50;
+
+/** `E-mail`, `e mail` and `EMAIL *` are one heading. */
+const headingKey = (heading: string): string => foldText(heading).replace(/[^\p{L}\p{N}]/gu, '');
+
+/** Empties a blank cell, and drops the `="0123"` or `'0123` that keeps a spreadsheet from reading text as a number. */
+const cellText = (cell: string): string => cell.trim().replace(/^="(.*)"$|^'(?=([\d+=@-].*))\2$/s, '$1$2');
+
+/**
+ * The header is the first row that names every required column, and the separator is the one under which it does.
+ * Counting separators instead would be misled by a title line, or by commas in addresses.
+ */
+function findHeader<Name extends string>(text: string, columns: Columns<Name>): Header<Name> {
+  const all = Object.keys(columns) as Name[];
+  const required = all.filter((name) => columns[name].required);
+  const nameByKey = new Map(
+    all.flatMap((name) => [name, ...(columns[name].otherNames ?? [])].map((heading) => [headingKey(heading), name])),
+  );
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: ROWS_BEFORE_HEADER, fastMode: false }).data.map(
+      (headings, at) => {
+        const names = headings.map((heading) => nameByKey.get(headingKey(heading)));
+        const missing = required.filter((name) => !names.includes(name));
+        return { number: at + 1, delimiter, headings, names, missing };
+      },
+    ),
+  );
+  const [best] = candidates.sort((a, b) => a.missing.length - b.missing.length || a.number - b.number);
+  if (!best || best.missing.length > 0) {
+    const missing = (best?.missing ?? required).join(', ');
+    throw new Mistake(`The file has no column headed: ${missing}. This import reads ${all.join(', ')}.`);
+  }
+
+  const repeated = best.names.find((name, at) => name && best.names.indexOf(name) < at);
+  if (repeated) throw new Mistake(`Two columns of row ${best.number} mean “${repeated}”. Remove or rename one.`);
+  return best;
+}
+
+/** Reads CSV as spreadsheets save it. */
+export function readTable<Name extends string>(csv: string, columns: Columns<Name>): Table<Name> {
+  const text = csv.replace(/\r\n?/g, '\n');
+  const { number: headerNumber, delimiter, headings, names } = findHeader(text, columns);
+  const unusedHeadings = headings.filter((heading, at) => !names[at] && heading.trim());
+  const table: Table<Name> = { rows: [], badRows: [], unusedHeadings };
+
+  let number = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }) {
+      if (++number <= headerNumber) return;
+      const texts = data.map(cellText);
+      if (!texts.some(Boolean)) return;
+
+      if (errors.length > 0) {
+        table.badRows.push({ number, problem: 'A quoted cell is not closed. Write a " inside a cell as ""' });
+      } else if (texts.slice(headings.length).some(Boolean)) {
+        table.badRows.push({
+          number,
+          problem: 'More cells than the header has. Quote a cell that holds the separator',
+        });
+      } else {
+        const cells: Row<Name>['cells'] = {};
+        names.forEach((name, at) => name && texts[at] && (cells[name] = texts[at]));
+        table.rows.push({ number, cells });
+      }
+    },
+  });
+  return table;
+}
