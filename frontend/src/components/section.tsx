@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { space } from '@/src/theme';
+
+import { Badge } from './badge';
+import { Card } from './card';
+import { Text } from './text';
+
+type Props = ViewProps & {
+  title: string;
+  /** Its place in a form. */
+  number?: number;
+  /** Shown at the right of the heading. */
+  aside?: ReactNode;
+  /** Leaves out the card, for children that are cards themselves. */
+  bare?: boolean;
+};
+
+export function Section({ title, number, aside, bare, children, style, ...rest }: Props): ReactElement {
+  return (
+    <View {...rest} style={[styles.section, style]}>
+      <View style={styles.head}>
+        {number !== undefined && <Badge text={String(number)} size={24} />}
+        <Text variant="section" heading={2} style={styles.title}>
+          {title}
+        </Text>
+        {aside}
+      </View>
+      {bare ? children : <Card>{children}</Card>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  head: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  title: { flex: 1 },
+});

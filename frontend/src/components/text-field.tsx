@@ -1,0 +1,67 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
+
+import { colors, size, space, type } from '@/src/theme';
+
+import { Field, fieldBox, type FieldProps } from './field';
+
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'style'> & {
+    /** Inside the box, before the text. */
+    leading?: ReactNode;
+    /** Inside the box, after the text: a unit or bare icon buttons. */
+    accessory?: ReactNode;
+    inputStyle?: StyleProp<TextStyle>;
+    boxStyle?: FieldProps['style'];
+    ref?: Ref<TextInput>;
+  };
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, hideLabel, error, hint, style, leading, accessory, inputStyle, boxStyle, ...input } = props;
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hideLabel={hideLabel} error={error} hint={hint} testID={input.testID} style={style}>
+      <View style={[fieldBox({ focused, invalid: !!error, readOnly: input.readOnly }), boxStyle]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={error ?? hint ?? undefined}
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.faint}
+          selectionColor={colors.fieldOutline}
+          cursorColor={colors.green}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline, input.readOnly && styles.readOnly, inputStyle]}
+        />
+        {accessory}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...type.field,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    color: colors.text,
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 72, paddingVertical: 10, textAlignVertical: 'top' },
+  readOnly: { color: colors.secondary },
+});
