@@ -1,0 +1,7 @@
+export * from './errors';
+export * from './instant';
+export * from './open';
+export * from './prepared';
+export { IN_MEMORY } from './sqlite';
+export type * from './tables';
+export type * from './types';
