@@ -1,0 +1,9 @@
+export const shellIds = {
+  tab: (name: string) => `tab-${name}`,
+  sidebar: 'sidebar',
+  syncBanner: 'sync-banner',
+  crash: 'crash-screen',
+  recovery: 'recovery-screen',
+  recoveryRetry: 'recovery-retry',
+  recoveryStartAfresh: 'recovery-start-afresh',
+} as const;

@@ -1,0 +1,20 @@
+export const waybillIds = {
+  list: 'waybill-list',
+  add: 'waybill-add',
+  search: 'waybill-search',
+  scan: 'waybill-scan',
+  summary: 'waybill-summary',
+  refresh: 'waybill-refresh',
+  age: 'waybill-age',
+  empty: 'waybill-empty',
+  pane: 'waybill-pane',
+  elsewhere: 'waybill-elsewhere',
+  elsewhereSwitch: 'waybill-elsewhere-switch',
+  unsaved: 'waybill-unsaved',
+  unsavedResume: 'waybill-unsaved-resume',
+  unsavedDiscard: 'waybill-unsaved-discard',
+  filter: (status: string) => `waybill-filter-${status}`,
+  /** A draft with no number goes by its id. */
+  row: (number: string) => `waybill-row-${number}`,
+  repeat: (number: string) => `waybill-repeat-${number}`,
+} as const;

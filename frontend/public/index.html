@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#07070F" />
+    <title>Waybills</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: #07070f;
+        color: #fff;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #0b3a31 transparent;
+      }
+      :focus-visible {
+        outline: 2px solid #fff;
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Waybills needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
