@@ -1,0 +1,96 @@
+import { configureStore, createSlice, type PayloadAction, type Reducer, type Store } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type Storage } from 'redux-persist';
+
+import type { KeyValueStore } from '../platform/ports';
+import type { CacheFiles } from './cache-files';
+import { directorySlice, type Directory } from './directory-slice';
+import type { OpenForm } from './open-form';
+import type { RecordQueue } from './pending-op';
+import { preferencesSlice, type Preferences } from './preferences-slice';
+import type { PartyShelf, WaybillShelf } from './shelves';
+import { KEYS } from './storage-keys';
+import { FORMAT } from './stored-format';
+import { createTable, type Rows } from './table';
+
+/** Online means that our own server answers. `checking` follows a launch or a failed request. */
+export type Connection = 'checking' | 'online' | 'offline';
+
+/** A record's place on the retry ladder. `nextAt` is null once only a manual retry is left. */
+export type Retry = { failures: number; nextAt: number | null };
+
+/** A read in progress, or why the last one failed. */
+export type Load = { state: 'loading' } | { state: 'failed'; message: string };
+
+export type State = {
+  directory: Directory;
+  preferences: Preferences;
+  connection: Connection;
+  /** By branch id. */
+  waybills: Rows<WaybillShelf>;
+  /** By organisation id. */
+  parties: Rows<PartyShelf>;
+  /** By record id, as are the retries. A mirror of the disk, changed only after a write has succeeded. */
+  queue: Rows<RecordQueue>;
+  retries: Rows<Retry>;
+  forms: Rows<OpenForm>;
+  /** By `directory`, branch id (its waybills) or organisation id (its parties). */
+  loads: Rows<Load>;
+};
+
+export type AppStore = Store<State>;
+
+export const waybillTable = createTable<WaybillShelf>('waybills');
+export const partyTable = createTable<PartyShelf>('parties');
+export const queueTable = createTable<RecordQueue>('queue');
+export const retryTable = createTable<Retry>('retries');
+export const formTable = createTable<OpenForm>('forms');
+export const loadTable = createTable<Load>('loads');
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: 'checking' as Connection,
+  reducers: { connectionChanged: (_, { payload }: PayloadAction<Connection>) => payload },
+});
+
+/** By default redux-persist answers a slow or failed load by overwriting what is stored. */
+function persisted<Slice>(
+  key: string,
+  reducer: Reducer<Slice>,
+  read: CacheFiles['read'],
+  write: CacheFiles['write'],
+): Reducer<Slice> {
+  let loaded = false;
+  const storage: Storage = {
+    getItem: () => read(key).then((text) => ((loaded = true), text)),
+    setItem: async (_, text) => (loaded ? write(key, text) : undefined),
+    removeItem: async () => undefined,
+  };
+  const config = { key, storage, timeout: 0, version: FORMAT };
+  return persistReducer(
+    { ...config, migrate: async (state) => (state?._persist.version === FORMAT ? state : undefined) },
+    reducer,
+  ) as Reducer;
+}
+
+/**
+ * One user's store, once its small slices are loaded. Those go through redux-persist, which rewrites a whole slice on a
+ * timer and hides a failed write. The queue needs a checked write per record, and the shelves load on demand.
+ */
+export function openStore(storage: KeyValueStore, caches: CacheFiles, owner: string): Promise<AppStore> {
+  const store = configureStore<State>({
+    reducer: {
+      directory: persisted('directory', directorySlice.reducer, caches.read, caches.write),
+      preferences: persisted(KEYS.preferences(owner), preferencesSlice.reducer, storage.get, storage.set),
+      connection: connectionSlice.reducer,
+      waybills: waybillTable.reducer,
+      parties: partyTable.reducer,
+      queue: queueTable.reducer,
+      retries: retryTable.reducer,
+      forms: formTable.reducer,
+      loads: loadTable.reducer,
+    },
+    middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
+    devTools: false,
+  });
+  return new Promise((resolve) => persistStore(store, null, () => resolve(store)));
+}

@@ -1,0 +1,65 @@
+import { directorySlice } from '../store/directory-slice';
+import { preferencesSlice } from '../store/preferences-slice';
+import { selectCurrentBranch } from '../store/select-directory';
+import { trimWaybills } from '../store/shelves';
+import type { RefreshParties } from './address-book';
+import type { Cache } from './cache';
+import type { Context } from './context';
+import type { Load } from './loads';
+import type { WaybillList } from './waybill-list';
+
+export type Branches = {
+  /** Switches at once, shows the branch's cached list and reloads it. */
+  choose(branchId: string): Promise<void>;
+  /** Reads the recent branches' lists into memory, so that a switch to one paints at once. */
+  preload(): void;
+  /** Reads memberships, branches and cities afresh. Progress is in `loads.directory`. */
+  refresh(): Promise<void>;
+  /** Brings the current branch's list and address book up to date. */
+  refreshCurrent(): Promise<void>;
+  /** The user has read that a branch was taken away. */
+  lossExplained(): void;
+};
+
+type Parts = { cache: Cache; load: Load; list: WaybillList; refreshParties: RefreshParties };
+
+export function createBranches(
+  { store, client, clock }: Context,
+  { cache, load, list, refreshParties }: Parts,
+): Branches {
+  const { accessLoaded, citiesLoaded, lossExplained } = directorySlice.actions;
+
+  async function refreshCurrent(): Promise<void> {
+    const branch = selectCurrentBranch(store.getState());
+    if (!branch) return;
+    await list.refresh(branch.id);
+    await refreshParties(branch.orgId);
+  }
+
+  async function choose(branchId: string): Promise<void> {
+    const left = selectCurrentBranch(store.getState());
+    store.dispatch(preferencesSlice.actions.branchChosen(branchId));
+    if (left && left.id !== branchId) void cache.waybills.change(left.id, trimWaybills);
+    await Promise.all([refreshCurrent(), cache.prune()]);
+  }
+
+  async function readAccess(): Promise<void> {
+    const [profile, branches] = await Promise.all([client.profile(), client.branches()]);
+    store.dispatch(accessLoaded({ profile, branches, at: clock.now() }));
+    const [only, ...others] = store.getState().directory.branches;
+    if (only && others.length === 0 && !selectCurrentBranch(store.getState())) void choose(only.id);
+    await cache.prune();
+  }
+
+  const readCities = async (): Promise<void> =>
+    void store.dispatch(citiesLoaded({ cities: await client.cities(), at: clock.now() }));
+
+  return {
+    choose,
+    refreshCurrent,
+    preload: () =>
+      store.getState().preferences.recentBranchIds.forEach((branchId) => void cache.waybills.open(branchId)),
+    refresh: () => load('directory', async () => void (await Promise.all([readAccess(), readCities()]))),
+    lossExplained: () => void store.dispatch(lossExplained()),
+  };
+}

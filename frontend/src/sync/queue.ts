@@ -1,0 +1,65 @@
+import { createTurns } from '../platform/turns';
+import { EMPTY_QUEUE, recordQueueSchema, type PendingOp, type RecordQueue } from '../store/pending-op';
+import { safeUpdate } from '../store/safe-update';
+import { KEYS } from '../store/storage-keys';
+import { queueTable } from '../store/store';
+import { decode } from '../store/stored-format';
+import type { Cache } from './cache';
+import type { Context } from './context';
+
+export type Queue = {
+  /** Changes one record's ops on disk and then in the store. It rejects, with nothing changed, if the write fails. */
+  change<Op extends PendingOp>(
+    recordId: string,
+    change: (queue: RecordQueue<Op>) => RecordQueue<Op>,
+  ): Promise<RecordQueue<Op>>;
+  /** Takes in what was on disk at launch. */
+  restore(queues: Record<string, RecordQueue>): Promise<void>;
+  /** Takes in what another tab wrote. */
+  reread(recordId: string): Promise<void>;
+};
+
+/** The disk is the truth, and each change starts from it, so two tabs cannot undo each other's work. */
+export function createQueue({ device: { storage }, owner, store, isClosed }: Context, cache: Cache): Queue {
+  const inTurn = createTurns();
+  const keyOf = (recordId: string): string => KEYS.queue(owner) + recordId;
+
+  /** An answer stays on disk until the cache has it, so that a crash between the two cannot hide a synced record. */
+  async function forgetWhenCached(recordId: string, { answer }: RecordQueue): Promise<void> {
+    await cache.written();
+    const isDone = (queue: RecordQueue | null): boolean =>
+      queue?.ops.length === 0 && queue.answer?.updatedAt === answer?.updatedAt;
+    if (!isClosed())
+      await safeUpdate(storage, keyOf(recordId), recordQueueSchema, (queue) => (isDone(queue) ? null : queue));
+  }
+
+  async function mirror(queues: Record<string, RecordQueue>): Promise<void> {
+    const waiting: Record<string, RecordQueue | null> = {};
+    for (const [recordId, queue] of Object.entries(queues)) {
+      if (queue.answer) await cache.take(queue.answer);
+      if (queue.answer && queue.ops.length === 0) forgetWhenCached(recordId, queue).catch(() => undefined);
+      waiting[recordId] = queue.ops.length > 0 ? queue : null;
+    }
+    store.dispatch(queueTable.put(waiting));
+  }
+
+  return {
+    restore: mirror,
+
+    change: <Op extends PendingOp>(recordId: string, change: (queue: RecordQueue<Op>) => RecordQueue<Op>) =>
+      inTurn(recordId, async () => {
+        const stored = await safeUpdate(storage, keyOf(recordId), recordQueueSchema, (before) => {
+          const after = change((before ?? EMPTY_QUEUE) as RecordQueue<Op>);
+          return after.ops.length > 0 || after.answer ? after : null;
+        });
+        await mirror({ [recordId]: stored ?? EMPTY_QUEUE });
+        return stored ?? EMPTY_QUEUE;
+      }),
+
+    reread: (recordId) =>
+      inTurn(recordId, async () => {
+        const text = await storage.get(keyOf(recordId));
+        await mirror({ [recordId]: text === null ? EMPTY_QUEUE : decode(text, recordQueueSchema) });
+      }),
+  };
+}
