@@ -1,0 +1,2 @@
+import './src/platform/start-up';
+import 'expo-router/entry';

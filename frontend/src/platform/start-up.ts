@@ -1,0 +1,7 @@
+import { config } from 'zod';
+
+import { keepAppOffline } from './offline-copy';
+
+// zod would compile its parsers with `new Function`, which the content security policy forbids and Hermes runs slowly.
+config({ jitless: true });
+keepAppOffline();
