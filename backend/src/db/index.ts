@@ -1,5 +1,6 @@
 export * from './errors';
 export * from './instant';
+export * from './one-of';
 export * from './open';
 export * from './prepared';
 export { IN_MEMORY } from './sqlite';

@@ -1,11 +1,13 @@
 import { DEFAULT_PAGE_ROWS, invalid, Refused, type Page } from '@waybills/domain';
 import * as z from 'zod';
 
+export type Paging = { cursor?: string; limit?: number };
+
 /** Where a page ended: the sort key of its last row. */
 type Position = string | number | (string | number)[];
 
 /** Part of a position. PostgreSQL cannot compare text that holds a NUL. */
-export const positionText = z.string().regex(/^[ -~]*$/);
+export const positionText = z.string().regex(/^[^\0]*$/);
 
 export function cursorOf(position: Position): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -22,7 +24,7 @@ export function readCursor<Shape extends Position>(cursor: string | undefined, s
 
 /** `fetch` is asked for one row more than the page holds, which tells whether another page follows. */
 export async function pageOf<Row>(
-  { limit = DEFAULT_PAGE_ROWS }: { limit?: number },
+  { limit = DEFAULT_PAGE_ROWS }: Paging,
   fetch: (rows: number) => Promise<Row[]>,
   positionOf: (row: Row) => Position,
 ): Promise<Page<Row>> {

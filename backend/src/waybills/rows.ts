@@ -1,8 +1,12 @@
 import { hash } from 'node:crypto';
 
 import { foldText, numberKey, waybillSearchKeys, type Waybill } from '@waybills/domain';
+import { sql } from 'kysely';
 
 import type { Tables, WaybillRow } from '../db';
+
+/** Submitted or locked. Said by exclusion, which keeps the planner off the index by status. */
+export const IS_COUNTED = sql<boolean>`status not in ('draft', 'voided')`;
 
 export const seqOf = (waybill: Waybill): number => Date.parse(waybill.createdAt);
 
