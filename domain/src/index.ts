@@ -9,6 +9,7 @@ export * from './judge';
 export * from './last-shipment';
 export * from './limits';
 export * from './measures';
+export * from './merge';
 export * from './money';
 export * from './party';
 export * from './phone';
