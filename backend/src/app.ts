@@ -59,6 +59,7 @@ export async function buildApp({ db, server }: AppOptions): Promise<FastifyInsta
   const app = fastify({
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: 60_000,
+    logger: { level: 'warn', stream: process.stderr },
     frameworkErrors: answerError,
     // An address can hold a customer's name or phone.
     logController: new LogController({ disableRequestLogging: true }),
