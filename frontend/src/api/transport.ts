@@ -54,7 +54,6 @@ export function createTransport(serverUrl: string, keeper: TokenKeeper, adapter?
       await keeper.write(tokens).catch(() => undefined);
       return tokens;
     } catch (error) {
-      if (isUnauthenticated(error)) keeper.expired();
       throw error instanceof Refused && !isUnauthenticated(error) ? new Unreachable(error.message) : error;
     }
   }
@@ -67,8 +66,13 @@ export function createTransport(serverUrl: string, keeper: TokenKeeper, adapter?
       return await attempt(tokens);
     } catch (error) {
       if (!isUnauthenticated(error)) throw error;
+    }
+    try {
       refreshing ??= refresh(tokens).finally(() => (refreshing = null));
-      return attempt(await refreshing);
+      return await attempt(await refreshing);
+    } catch (error) {
+      if (isUnauthenticated(error)) keeper.expired();
+      throw error;
     }
   };
 

@@ -53,7 +53,13 @@ export function createCacheFiles({ storage, newId }: Device, owner: string): Cac
         const old = await storage.keys(`${root}${name}|`);
         const pieces = piecesOf(text);
         const edition = `${root}${name}|${newId()}|${pieces.length}`;
-        for (const [place, piece] of pieces.entries()) await storage.set(`${edition}|${place}`, piece);
+        const keys = pieces.map((_, place) => `${edition}|${place}`);
+        try {
+          for (const [place, key] of keys.entries()) await storage.set(key, pieces[place]!);
+        } catch {
+          // Half an edition would only fill the disk further.
+          return storage.remove(keys);
+        }
         await storage.remove(old);
       }),
 

@@ -5,6 +5,7 @@ import {
   WAYBILL_STATUSES,
   waybillSchema,
   type Party,
+  type Refusal,
   type Waybill,
 } from '@waybills/domain';
 import * as z from 'zod';
@@ -71,6 +72,13 @@ export function isWaybill(copy: ServerCopy): copy is Waybill {
 
 export function isWrite<Op extends PendingOp>(op: Op): op is Exclude<Op, { op: 'print' }> {
   return op.op !== 'print';
+}
+
+/** These come after the server's replay check, so they prove that no earlier attempt was accepted. */
+const PROVES_NOT_ACCEPTED: readonly Refusal['code'][] = ['number_used', 'invalid', 'too_large'];
+
+export function mayBeAccepted({ frozen, refusal }: PendingOp): boolean {
+  return frozen && !(refusal && PROVES_NOT_ACCEPTED.includes(refusal.code));
 }
 
 /** The newer of two server copies, so that a late or replayed reply never turns a record back. */

@@ -3,6 +3,9 @@ export function ownerOf(serverUrl: string, userId: string): string {
   return `${serverUrl}|${userId}`;
 }
 
+/** The cache of memberships, branches and cities. Without it nothing can be entered offline. */
+export const DIRECTORY_FILE = 'directory';
+
 /** Every key on the device, or the start of a family of keys. Unsynced work stands apart from what can be reloaded. */
 export const KEYS = {
   session: 'session',

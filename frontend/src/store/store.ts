@@ -1,5 +1,5 @@
 import { configureStore, createSlice, type PayloadAction, type Reducer, type Store } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, type Storage } from 'redux-persist';
+import { persistReducer, persistStore, type Persistor, type Storage } from 'redux-persist';
 
 import type { KeyValueStore } from '../platform/ports';
 import type { CacheFiles } from './cache-files';
@@ -8,7 +8,7 @@ import type { OpenForm } from './open-form';
 import type { RecordQueue } from './pending-op';
 import { preferencesSlice, type Preferences } from './preferences-slice';
 import type { PartyShelf, WaybillShelf } from './shelves';
-import { KEYS } from './storage-keys';
+import { DIRECTORY_FILE, KEYS } from './storage-keys';
 import { FORMAT } from './stored-format';
 import { createTable, type Rows } from './table';
 
@@ -72,14 +72,24 @@ function persisted<Slice>(
   ) as Reducer;
 }
 
+/** Left to redux-persist's timer, a branch chosen just before a crash would be forgotten. */
+function writeAtOnce(store: AppStore, persistor: Persistor): void {
+  let before = store.getState();
+  store.subscribe(() => {
+    const { directory, preferences } = before;
+    before = store.getState();
+    if (directory !== before.directory || preferences !== before.preferences) void persistor.flush();
+  });
+}
+
 /**
- * One user's store, once its small slices are loaded. Those go through redux-persist, which rewrites a whole slice on a
- * timer and hides a failed write. The queue needs a checked write per record, and the shelves load on demand.
+ * One user's store, once its small slices are loaded. Those go through redux-persist, which rewrites a whole slice and
+ * hides a failed write. The queue needs a checked write per record, and the shelves load on demand.
  */
 export function openStore(storage: KeyValueStore, caches: CacheFiles, owner: string): Promise<AppStore> {
   const store = configureStore<State>({
     reducer: {
-      directory: persisted('directory', directorySlice.reducer, caches.read, caches.write),
+      directory: persisted(DIRECTORY_FILE, directorySlice.reducer, caches.read, caches.write),
       preferences: persisted(KEYS.preferences(owner), preferencesSlice.reducer, storage.get, storage.set),
       connection: connectionSlice.reducer,
       waybills: waybillTable.reducer,
@@ -92,5 +102,10 @@ export function openStore(storage: KeyValueStore, caches: CacheFiles, owner: str
     middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
     devTools: false,
   });
-  return new Promise((resolve) => persistStore(store, null, () => resolve(store)));
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, () => {
+      writeAtOnce(store, persistor);
+      resolve(store);
+    });
+  });
 }

@@ -1,4 +1,4 @@
-import { createSlice, type ActionCreatorWithPayload, type PayloadAction, type Reducer } from '@reduxjs/toolkit';
+import { createAction, type ActionCreatorWithPayload, type Reducer } from '@reduxjs/toolkit';
 
 export type Rows<Value> = Readonly<Record<string, Value>>;
 
@@ -8,20 +8,18 @@ export type Table<Value> = {
   put: ActionCreatorWithPayload<Record<string, Value | null>>;
 };
 
-/** A slice of whole values by key. Values are replaced and never edited in place. */
+/** A slice of whole values by key. They are replaced and never edited, so Immer's walk over them would be wasted. */
 export function createTable<Value>(name: string): Table<Value> {
-  const { reducer, actions } = createSlice({
-    name,
-    initialState: {} as Record<string, Value>,
-    reducers: {
-      put(rows, { payload }: PayloadAction<Record<string, Value | null>>) {
-        for (const [key, value] of Object.entries(payload)) {
-          if (value === null) delete rows[key];
-          // Immer walks all that is not frozen, which for 10,000 parties would cost frames.
-          else rows[key] = Object.freeze(value) as (typeof rows)[string];
-        }
-      },
-    },
-  });
-  return { reducer, put: actions.put };
+  const put = createAction<Record<string, Value | null>>(`${name}/put`);
+
+  const reducer: Reducer<Rows<Value>> = (rows = {}, action) => {
+    if (!put.match(action)) return rows;
+    const after = { ...rows };
+    for (const [key, value] of Object.entries(action.payload)) {
+      if (value === null) delete after[key];
+      else after[key] = value;
+    }
+    return after;
+  };
+  return { reducer, put };
 }

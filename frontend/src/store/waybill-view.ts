@@ -1,6 +1,6 @@
 import { isReadOnly, type Refusal, type Waybill } from '@waybills/domain';
 
-import { isWrite, knownCopy, type RecordQueue, type WaybillOp } from './pending-op';
+import { isWrite, knownCopy, mayBeAccepted, type RecordQueue, type WaybillOp } from './pending-op';
 
 /** A change that the server refused, with all that is needed to mend it. */
 export type Attention = {
@@ -25,9 +25,6 @@ export type WaybillView = {
   /** A draft that the server has not accepted and cannot have accepted, never printed as submitted. */
   deletable: boolean;
 };
-
-/** These come after the server's replay check, so they prove that no earlier attempt was accepted. */
-const PROVES_NOT_ACCEPTED: readonly Refusal['code'][] = ['number_used', 'invalid', 'too_large'];
 
 function shown({ refusal, mine, server }: Attention): Waybill {
   if (server?.status !== 'submitted') return { ...mine, status: 'draft', submittedOn: null, submittedBy: null };
@@ -66,14 +63,14 @@ export function viewOfWaybill(cached: Waybill | null, queue: RecordQueue<Waybill
   else if (voiding) waybill = { ...mine, status: 'voided', voidReason: voiding.reason };
 
   const printCount = (server?.printCount ?? 0) + prints.length;
-  const mayBeAccepted = writes.some(
-    ({ frozen, refusal }) => frozen && !(refusal && PROVES_NOT_ACCEPTED.includes(refusal.code)),
-  );
   return {
     waybill: waybill.printCount === printCount ? waybill : { ...waybill, printCount },
     unsynced: writes.length > 0,
     attention: attention ?? null,
     deletable:
-      !server && !mayBeAccepted && waybill.status === 'draft' && prints.every((op) => op.payload.status === 'draft'),
+      !server &&
+      !writes.some(mayBeAccepted) &&
+      waybill.status === 'draft' &&
+      prints.every((op) => op.payload.status === 'draft'),
   };
 }

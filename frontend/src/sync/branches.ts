@@ -45,9 +45,15 @@ export function createBranches(
 
   async function readAccess(): Promise<void> {
     const [profile, branches] = await Promise.all([client.profile(), client.branches()]);
+    const hadBranch = selectCurrentBranch(store.getState()) !== null;
     store.dispatch(accessLoaded({ profile, branches, at: clock.now() }));
     const [only, ...others] = store.getState().directory.branches;
-    if (only && others.length === 0 && !selectCurrentBranch(store.getState())) void choose(only.id);
+    if (!selectCurrentBranch(store.getState())) {
+      if (only && others.length === 0) void choose(only.id);
+    } else if (!hadBranch) {
+      // The choice outlives sign-out, but the branch itself is known again only now.
+      void refreshCurrent();
+    }
     await cache.prune();
   }
 

@@ -4,7 +4,7 @@ import { Unreachable, type Client } from '../api/client';
 import type { Clock } from '../platform/ports';
 import { connectionSlice, type AppStore, type Connection } from '../store/store';
 
-const PROBE_EVERY_MS = 5_000;
+const PROBE_EVERY_MS = 2_000;
 
 export type ConnectionWatch = {
   /** The client, with every answer and every silence feeding the connection's state. */

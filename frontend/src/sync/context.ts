@@ -15,6 +15,7 @@ export type Context = {
   /** The device's clock, but its timers end when the workspace closes. */
   clock: Clock;
   isClosed(): boolean;
+  isOffline(): boolean;
 };
 
 /** The promise's value, or `instead` once the time is up. The promise itself runs on. */

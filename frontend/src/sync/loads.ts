@@ -8,14 +8,14 @@ export type Load = (key: string, read: () => Promise<void>) => Promise<void>;
  * Runs a refresh and shows its progress under `key` in the store; it never rejects. One asked for while another runs
  * follows it, because the running one may have been answered too early, and further ones share that.
  */
-export function createLoads({ store, isClosed }: Context): Load {
+export function createLoads({ store, isClosed, isOffline }: Context): Load {
   const running = new Map<string, Promise<void>>();
   const following = new Map<string, Promise<void>>();
 
   async function run(key: string, read: () => Promise<void>): Promise<void> {
     store.dispatch(loadTable.put({ [key]: { state: 'loading' } }));
     try {
-      if (store.getState().connection === 'offline') throw new Unreachable();
+      if (isOffline()) throw new Unreachable();
       await read();
       store.dispatch(loadTable.put({ [key]: null }));
     } catch (error) {
@@ -23,20 +23,18 @@ export function createLoads({ store, isClosed }: Context): Load {
     }
   }
 
-  const load: Load = async (key, read) => {
+  function start(key: string, read: () => Promise<void>): Promise<void> {
+    const done = run(key, read).finally(() => running.delete(key));
+    running.set(key, done);
+    return done;
+  }
+
+  return async function load(key, read): Promise<void> {
     if (isClosed()) return;
     const current = running.get(key);
-    if (!current)
-      running.set(
-        key,
-        run(key, read).finally(() => running.delete(key)),
-      );
-    else if (!following.has(key))
-      following.set(
-        key,
-        current.then(() => (following.delete(key), load(key, read))),
-      );
-    return current ? following.get(key) : running.get(key);
+    if (!current) return start(key, read);
+    const next = following.get(key) ?? current.finally(() => following.delete(key)).then(() => load(key, read));
+    following.set(key, next);
+    return next;
   };
-  return load;
 }

@@ -58,9 +58,8 @@ function takeFrom({ leases, counters }: Blocks, branch: Branch, date: string): [
   ];
 }
 
-export function createNumbers({ client, clock, device, serverUrl, store }: Context): Numbers {
+export function createNumbers({ client, clock, device, serverUrl, isOffline }: Context): Numbers {
   const leasedOn = new Map<string, string>();
-  const isOffline = (): boolean => store.getState().connection === 'offline';
 
   const changeBlocks = (branch: Branch, change: (blocks: Blocks) => Blocks): Promise<Blocks> =>
     safeUpdate(device.storage, KEYS.numbers(serverUrl, branch.id), blocksSchema, (blocks) =>

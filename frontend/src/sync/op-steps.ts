@@ -1,6 +1,13 @@
 import type { Refusal } from '@waybills/domain';
 
-import { isWrite, newerCopy, type PendingOp, type RecordQueue, type ServerCopy } from '../store/pending-op';
+import {
+  isWrite,
+  mayBeAccepted,
+  newerCopy,
+  type PendingOp,
+  type RecordQueue,
+  type ServerCopy,
+} from '../store/pending-op';
 import type { Context } from './context';
 
 type Progress = Pick<PendingOp, 'id' | 'queuedAt' | 'frozen' | 'attempts' | 'lastError' | 'refusal'>;
@@ -43,10 +50,14 @@ export function reopened(queue: RecordQueue): RecordQueue {
   return head ? withHead(queue, head.id, () => ({ refusal: null })) : queue;
 }
 
-/** A correction replaces the refused write and those behind it. Prints stay, because the paper exists. */
-export function corrected<Op extends PendingOp>(queue: RecordQueue<Op>, ...writes: Op[]): RecordQueue<Op> {
+/**
+ * A correction replaces the refused write and those behind it, and takes over the doubt whether the server holds the
+ * record. Prints stay, because the paper exists.
+ */
+export function corrected<Op extends PendingOp>(queue: RecordQueue<Op>, first: Op, ...more: Op[]): RecordQueue<Op> {
+  const frozen = first.base === null && queue.ops.some(mayBeAccepted);
   const prints = queue.ops.filter((op) => !isWrite(op)).map((op) => ({ ...op, refusal: null }));
-  return { ...queue, ops: [...writes, ...prints] };
+  return { ...queue, ops: [{ ...first, frozen }, ...more, ...prints] };
 }
 
 export function appended<Op extends PendingOp>(queue: RecordQueue<Op>, op: Op): RecordQueue<Op> {

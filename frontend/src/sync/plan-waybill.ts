@@ -12,7 +12,7 @@ import {
 } from '@waybills/domain';
 
 import { isWrite, type RecordQueue, type WaybillOp } from '../store/pending-op';
-import { viewOfWaybill, type WaybillView } from '../store/waybill-view';
+import { viewOfWaybill, type Attention, type WaybillView } from '../store/waybill-view';
 import type { Context } from './context';
 import { appended, corrected, newOp } from './op-steps';
 import type { NotAllowed, Plan } from './outbox';
@@ -57,27 +57,45 @@ function opOn(
   return { ...newOp(context), entity: 'waybill', recordId: id, orgId, branchId, base };
 }
 
+/** `under` is what a save is laid on, and `replaced` are the forms in which the user may have seen what it replaces. */
+function footingOf(view: WaybillView | null, edit: WaybillEdit): { under: Waybill | null; replaced: Waybill[] } {
+  if (!view) return { under: null, replaced: [] };
+  const { waybill, attention } = view;
+  if (isReadOnly(waybill.status)) return { under: waybill, replaced: [] };
+  if (!attention) return { under: waybill, replaced: [waybill] };
+
+  const { server, start, mine } = attention;
+  if (server && edit.merged && edit.base?.version !== waybill.version) return { under: server, replaced: [server] };
+  // Short of a confirmed merge, a correction keeps the refused edits' version, so that it cannot slip past a conflict.
+  return { under: server?.version === waybill.version ? server : start, replaced: [waybill, mine] };
+}
+
+/** A party that never reached the address book has no field to mend, so it lives on the waybill alone. */
+function withoutRefusedParties(content: WaybillContent, attention: Attention | null): WaybillContent {
+  const idOf = (field: 'consignorId' | 'consigneeId'): string | null =>
+    attention?.refusal.fields?.[field] && attention.mine[field] === content[field] ? null : content[field];
+  return { ...content, consignorId: idOf('consignorId'), consigneeId: idOf('consigneeId') };
+}
+
 export function planSave(standing: Standing, edit: WaybillEdit): Plan<WaybillOp, NotAllowed | WaybillConflict> {
   const { context, role, orgId, queue } = standing;
   const view = viewFor(standing, edit.base);
-  const attention = view?.attention;
-  const readOnly = view && isReadOnly(view.waybill.status) ? view.waybill : null;
+  const attention = view?.attention ?? null;
+  const { under, replaced } = footingOf(view, edit);
 
-  // What this save is laid on. A correction goes under the refused edits, or on the server's copy after a merge.
-  const onServerCopy = edit.merged && attention?.server && edit.base?.version !== view?.waybill.version;
-  const under = readOnly ?? (attention ? (onServerCopy ? attention.server : attention.start) : (view?.waybill ?? null));
-  const seen = onServerCopy ? under : view?.waybill;
-
-  const sawIt = !seen || (edit.base && sameContent(edit.base, seen)) || sameContent(edit.content, seen);
-  if (!sawIt && !readOnly) return { kind: 'conflict', start: edit.base, current: seen };
+  const wasSeen = (copy: Waybill): boolean =>
+    (edit.base !== null && sameContent(edit.base, copy)) || sameContent(edit.content, copy);
+  if (replaced[0] && !replaced.some(wasSeen)) return { kind: 'conflict', start: edit.base, current: replaced[0] };
 
   const now = context.clock.now();
   const status = under?.status === 'submitted' ? 'submitted' : edit.status;
   const verdict = judgeSave(role, under, {
-    ...edit.content,
+    ...withoutRefusedParties(edit.content, attention),
     branchId: edit.branchId,
     status,
     version: under?.version ?? 0,
+    // The cash was taken on the day of the refused submit, not on the day of its correction.
+    submittedOn: attention?.mine.submittedOn,
   });
   if (verdict.kind === 'refused') return { kind: 'notAllowed', refusal: verdict.refusal };
 

@@ -17,6 +17,8 @@ export type Queue = {
   restore(queues: Record<string, RecordQueue>): Promise<void>;
   /** Takes in what another tab wrote. */
   reread(recordId: string): Promise<void>;
+  /** Takes in the records that another tab queued while this one was starting or asleep. */
+  rereadMissed(): Promise<void>;
 };
 
 /** The disk is the truth, and each change starts from it, so two tabs cannot undo each other's work. */
@@ -43,6 +45,12 @@ export function createQueue({ device: { storage }, owner, store, isClosed }: Con
     store.dispatch(queueTable.put(waiting));
   }
 
+  const reread = (recordId: string): Promise<void> =>
+    inTurn(recordId, async () => {
+      const text = await storage.get(keyOf(recordId));
+      await mirror({ [recordId]: text === null ? EMPTY_QUEUE : decode(text, recordQueueSchema) });
+    });
+
   return {
     restore: mirror,
 
@@ -56,10 +64,11 @@ export function createQueue({ device: { storage }, owner, store, isClosed }: Con
         return stored ?? EMPTY_QUEUE;
       }),
 
-    reread: (recordId) =>
-      inTurn(recordId, async () => {
-        const text = await storage.get(keyOf(recordId));
-        await mirror({ [recordId]: text === null ? EMPTY_QUEUE : decode(text, recordQueueSchema) });
-      }),
+    reread,
+
+    async rereadMissed() {
+      const stored = (await storage.keys(keyOf(''))).map((key) => key.slice(keyOf('').length));
+      await Promise.all(stored.filter((recordId) => !store.getState().queue[recordId]).map(reread));
+    },
   };
 }

@@ -2,7 +2,7 @@ import { Refused } from '@waybills/domain';
 
 import type { Client } from '../api/client';
 import type { PendingOp, ServerCopy } from '../store/pending-op';
-import { retryTable } from '../store/store';
+import { retryTable, type State } from '../store/store';
 import { messageOf, type Context } from './context';
 import { confirmed, failed, frozenForSending, refused } from './op-steps';
 import type { Queue } from './queue';
@@ -29,6 +29,15 @@ function request(client: Client, op: PendingOp): Promise<ServerCopy> {
   return client.countPrint(op.recordId, op.id);
 }
 
+/** The server refuses a waybill that names a party it has not heard of, so these go first. */
+function partiesAwaited(op: PendingOp | undefined, queues: State['queue']): string[] {
+  if (op?.entity !== 'waybill' || op.op !== 'upsert') return [];
+  return [op.payload.consignorId, op.payload.consigneeId].filter((id): id is string => {
+    const creation = id === null ? undefined : queues[id]?.ops[0];
+    return creation?.base === null && creation.refusal === null;
+  });
+}
+
 export function createSender({ store, client, clock, isClosed }: Context, queue: Queue): Sender {
   const sending = new Set<string>();
   const timers = new Map<string, () => void>();
@@ -39,10 +48,12 @@ export function createSender({ store, client, clock, isClosed }: Context, queue:
 
   function isDue(recordId: string): boolean {
     const { queue: queues, retries } = store.getState();
+    const head = queues[recordId]?.ops[0];
     return (
-      queues[recordId]?.ops[0]?.refusal === null &&
+      head?.refusal === null &&
       !sending.has(recordId) &&
-      (!retries[recordId] || called.has(recordId))
+      (!retries[recordId] || called.has(recordId)) &&
+      partiesAwaited(head, queues).length === 0
     );
   }
 
@@ -61,11 +72,11 @@ export function createSender({ store, client, clock, isClosed }: Context, queue:
     const failures = (store.getState().retries[recordId]?.failures ?? 0) + 1;
     const wait = LADDER_MS[failures - 1];
     store.dispatch(retryTable.put({ [recordId]: { failures, nextAt: wait ? clock.now() + wait : null } }));
-    if (wait)
-      timers.set(
-        recordId,
-        clock.after(wait, () => (called.add(recordId), pump())),
-      );
+    const call = (): void => {
+      called.add(recordId);
+      pump();
+    };
+    if (wait) timers.set(recordId, clock.after(wait, call));
   }
 
   /** Rejects when the op is still to be sent: no answer came, or the disk did not take it. */
@@ -112,8 +123,11 @@ export function createSender({ store, client, clock, isClosed }: Context, queue:
   return {
     pump,
     sendNow(recordId) {
-      leaveLadder([recordId]);
-      if (canSend() && isDue(recordId)) start(recordId);
+      const queues = store.getState().queue;
+      const wanted = [...new Set(partiesAwaited(queues[recordId]?.ops[0], queues)), recordId];
+      leaveLadder(wanted);
+      if (canSend()) wanted.filter(isDue).forEach(start);
+      pump();
     },
     restartLadder() {
       leaveLadder(Object.keys(store.getState().retries));

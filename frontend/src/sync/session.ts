@@ -1,15 +1,15 @@
 import { Refused, userSchema, type Credentials, type SignIn } from '@waybills/domain';
 import * as z from 'zod';
 
-import type { TokenKeeper } from '../api/client';
 import type { Device } from '../platform/ports';
 import { createTurns } from '../platform/turns';
-import { NOT_STORED } from '../store/safe-update';
+import { NOT_STORED, withRoom } from '../store/safe-update';
 import { KEYS, ownerOf } from '../store/storage-keys';
 import { decode, encode } from '../store/stored-format';
 import { messageOf } from './context';
 import { parseServerUrl } from './server-url';
 import { readStoredWork, setAside, type Damaged } from './stored-work';
+import { lendTokens, NO_TOKENS } from './token-keeper';
 import { openWorkspace, type Account, type Workspace } from './workspace';
 
 export type SessionState =
@@ -40,8 +40,6 @@ export type Session = {
 const rememberedSchema = z.object({ serverUrl: z.string(), user: userSchema.nullable(), expired: z.boolean() });
 type Remembered = z.infer<typeof rememberedSchema>;
 
-const NO_TOKENS: TokenKeeper = { read: async () => null, write: async () => undefined, expired: () => undefined };
-
 export function createSession(device: Device): Session {
   const { storage, vault } = device;
   const listeners = new Set<() => void>();
@@ -50,7 +48,8 @@ export function createSession(device: Device): Session {
   let stopWatching: (() => void) | null = null;
 
   const alone = <Result>(task: () => Promise<Result>): Promise<Result> => inTurn('session', task);
-  const remember = (remembered: Remembered): Promise<void> => storage.update(KEYS.session, () => encode(remembered));
+  const remember = (remembered: Remembered): Promise<void> =>
+    withRoom(storage, () => storage.update(KEYS.session, () => encode(remembered)));
   const openOwner = (): string | null =>
     state.kind === 'open' ? ownerOf(state.workspace.serverUrl, state.workspace.user.id) : null;
 
@@ -69,18 +68,7 @@ export function createSession(device: Device): Session {
     await storage.remove(keys.filter((key) => except === null || !key.startsWith(KEYS.caches(except))));
   }
 
-  function keeperFor(account: Account): TokenKeeper {
-    const owner = ownerOf(account.serverUrl, account.user.id);
-    const read: TokenKeeper['read'] = () => vault.read().then((tokens) => (tokens?.owner === owner ? tokens : null));
-    return {
-      read,
-      write: async (tokens) => void ((await read()) && (await vault.write({ ...tokens, owner }))),
-      expired: () => void alone(() => expire(account, owner)),
-    };
-  }
-
-  async function expire(account: Account, owner: string): Promise<void> {
-    if (openOwner() !== owner) return;
+  async function expire(account: Account): Promise<void> {
     const wasOurs = encode({ ...account, expired: false });
     // Another tab may have signed someone else in meanwhile.
     await storage
@@ -90,11 +78,17 @@ export function createSession(device: Device): Session {
   }
 
   async function open(account: Account): Promise<void> {
-    const work = await readStoredWork(storage, ownerOf(account.serverUrl, account.user.id));
+    const owner = ownerOf(account.serverUrl, account.user.id);
+    const work = await readStoredWork(storage, owner);
     const [first] = work.damaged;
     if (first) return become({ kind: 'recovery', message: first.problem, damaged: work.damaged });
-    const client = device.connect(account.serverUrl, keeperFor(account));
-    await become({ kind: 'open', workspace: await openWorkspace(device, account, client, work) });
+
+    let workspace: Workspace | null = null;
+    const isCurrent = (): boolean => !workspace || (state.kind === 'open' && state.workspace === workspace);
+    const expired = (): void => void alone(async () => isCurrent() && expire(account));
+    const client = device.connect(account.serverUrl, lendTokens(vault, owner, isCurrent, expired));
+    workspace = await openWorkspace(device, account, client, work);
+    await become({ kind: 'open', workspace });
   }
 
   /** Without a readable note of who was signed in, the way on is to sign in, which finds their work again. */

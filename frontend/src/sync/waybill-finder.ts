@@ -15,10 +15,9 @@ export type WaybillFinder = {
   lookUp(number: string): Promise<{ found: WaybillView[]; complete: boolean }>;
 };
 
-export function createWaybillFinder({ client, store }: Context, cache: Cache): WaybillFinder {
+export function createWaybillFinder({ client, store, isOffline }: Context, cache: Cache): WaybillFinder {
   const openRecent = (): Promise<unknown> =>
     Promise.all(store.getState().preferences.recentBranchIds.map(cache.waybills.open));
-  const isOffline = (): boolean => store.getState().connection === 'offline';
 
   return {
     async file(branchId, reading) {
@@ -29,13 +28,12 @@ export function createWaybillFinder({ client, store }: Context, cache: Cache): W
 
     async fetch(id) {
       try {
-        if (!isOffline())
-          return await client
-            .waybill(id)
-            .then(cache.take)
-            .then(() => 'found' as const);
+        if (!isOffline()) {
+          await cache.take(await client.waybill(id));
+          return 'found';
+        }
       } catch (error) {
-        if (error instanceof Refused) return 'missing';
+        if (error instanceof Refused && error.refusal.code !== 'unauthenticated') return 'missing';
       }
       await openRecent();
       return 'unreachable';

@@ -30,7 +30,11 @@ export function createWaybillList(
   async function readFirstPage(branchId: string): Promise<void> {
     const page = await client.waybills({ branchId, limit: DEFAULT_PAGE_ROWS });
     const fresh = { ...endOf(page), mark: latestChange(page.items, null), loadedAt: clock.now() };
-    await shelves.change(branchId, (shelf) => ({ ...withWaybills(shelf, page.items), ...fresh }));
+    await shelves.change(branchId, (shelf) => {
+      // A shelf that fell too far behind starts again, because the changes to its older rows will never be read.
+      const rows = shelf.mark ? shelf.rows.filter(({ updatedAt }) => updatedAt > (fresh.mark ?? '')) : shelf.rows;
+      return withWaybills({ ...fresh, rows }, page.items);
+    });
   }
 
   /** False when there were too many changes. */
@@ -73,12 +77,9 @@ export function createWaybillList(
   }
 
   function loadMore(branchId: string): Promise<void> {
-    if (!loadingMore.has(branchId))
-      loadingMore.set(
-        branchId,
-        readOlder(branchId).finally(() => loadingMore.delete(branchId)),
-      );
-    return loadingMore.get(branchId)!;
+    const reading = loadingMore.get(branchId) ?? readOlder(branchId).finally(() => loadingMore.delete(branchId));
+    loadingMore.set(branchId, reading);
+    return reading;
   }
 
   /** Recent waybills serve search and suggestions offline, so they are fetched before anyone scrolls to them. */

@@ -73,6 +73,7 @@ export async function openWorkspace(
     clock,
     client: connection.client,
     isClosed: () => closed,
+    isOffline: () => store.getState().connection === 'offline',
   };
 
   const cache = createCache(context, files);
@@ -92,6 +93,7 @@ export async function openWorkspace(
 
   function syncNow(): Promise<void> {
     if (store.getState().connection !== 'online') connection.probe();
+    queue.rereadMissed().then(sender.pump, () => undefined);
     return catchUp();
   }
 
