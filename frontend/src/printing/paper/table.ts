@@ -1,0 +1,30 @@
+import { html } from './html';
+import type { Block } from './paginate';
+import { PAGE, TYPE } from './styles';
+import { textHeight } from './text-height';
+
+/** Columns of the kind `grow` share what the others leave, and wrap. */
+const FIXED_WIDTHS = { index: 38, kind: 112, figure: 112, grow: 0 } as const;
+
+export type Column = { title: string; kind: keyof typeof FIXED_WIDTHS };
+type Cells = readonly (string | null)[];
+
+/** One block a row, so that a table can run on to further pages under its heading. */
+export function tableBlocks(columns: readonly Column[], rows: readonly Cells[], sums?: Cells): Block[] {
+  const spare = columns.reduce((width, { kind }) => width - FIXED_WIDTHS[kind], PAGE.width - 2);
+  const textWidth = spare / columns.filter(({ kind }) => kind === 'grow').length - 17;
+
+  const row = (cells: Cells, look: string, heading?: Block): Block => ({
+    heading,
+    height:
+      5 +
+      Math.max(...columns.map(({ kind }, at) => (kind === 'grow' ? textHeight(cells[at]!, textWidth, TYPE.body) : 0))),
+    html: html`<div class="row ${look}">
+      ${columns.map(({ kind }, at) => html`<p class="${kind}">${cells[at]!}</p>`)}
+    </div>`,
+  });
+
+  const titles = columns.map(({ title }) => title);
+  const heading = { ...row(titles, 'head caption'), height: 30 };
+  return [...rows.map((cells) => row(cells, '', heading)), ...(sums ? [row(sums, 'sum', heading)] : [])];
+}
