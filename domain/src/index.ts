@@ -19,6 +19,7 @@ export * from './refusal';
 export * from './rights';
 export * from './search';
 export * from './settlement';
+export * from './shares';
 export * from './text';
 export * from './waybill';
 export * from './waybill-form';

@@ -1,3 +1,4 @@
+import type { CHARGE_FIELDS, Charges } from './charges';
 import type { Parsed } from './decimal';
 import { problemsOf, type Problems } from './fields';
 import { parseMeasure, parsePackages, VOLUME, WEIGHT } from './measures';
@@ -10,27 +11,24 @@ export type FormReading = { ok: true; content: WaybillContent } | { ok: false; p
 
 const blankToNull = (text: string): string | null => text.trim() || null;
 
-/** The typed values, with zero or null standing in for each one that cannot be read. */
-function parseValues(form: WaybillForm, problems: Problems): WaybillContent {
-  const read = <Value>(path: string, parsed: Parsed<Value>, instead: Value): Value => {
+type ChargeField = (typeof CHARGE_FIELDS)[number];
+type Read = <Value>(path: string, parsed: Parsed<Value>, instead: Value) => Value;
+
+/** Notes each value that cannot be read among the problems, and lets zero or null stand in for it. */
+function reader(problems: Problems): Read {
+  return (path, parsed, instead) => {
     if (parsed.ok) return parsed.value;
     problems[path] = parsed.problem;
     return instead;
   };
+}
+
+function parseCharges(form: Pick<WaybillForm, ChargeField>, read: Read): Pick<WaybillContent, ChargeField> {
   // Split amounts stay in the form under other methods, so that switching back loses nothing.
   const unused = (field: string): boolean => field.startsWith('split') && form.settlementMethod !== 'split';
-
   return {
-    ...mapFields(TEXT_FIELDS, (field) => blankToNull(form[field])),
     ...mapFields(MONEY_FIELDS, (field) => (unused(field) ? 0 : read(field, parseMoney(form[field]), 0))),
     settlementMethod: form.settlementMethod,
-    cargoLines: form.cargoLines.map((line, at) => ({
-      id: line.id,
-      name: blankToNull(line.name),
-      packages: read(`cargoLines.${at}.packages`, parsePackages(line.packages), 0),
-      weightKg: read(`cargoLines.${at}.weightKg`, parseMeasure(line.weightKg, WEIGHT), null),
-      volumeM3: read(`cargoLines.${at}.volumeM3`, parseMeasure(line.volumeM3, VOLUME), null),
-    })),
     ledgerLines: form.ledgerLines.map((line, at) => ({
       id: line.id,
       direction: line.direction,
@@ -39,6 +37,37 @@ function parseValues(form: WaybillForm, problems: Problems): WaybillContent {
       amountCents: read(`ledgerLines.${at}.amountCents`, parseMoney(line.amountCents), 0),
     })),
   };
+}
+
+function parseCargo(lines: WaybillForm['cargoLines'], read: Read): WaybillContent['cargoLines'] {
+  return lines.map((line, at) => ({
+    id: line.id,
+    name: blankToNull(line.name),
+    packages: read(`cargoLines.${at}.packages`, parsePackages(line.packages), 0),
+    weightKg: read(`cargoLines.${at}.weightKg`, parseMeasure(line.weightKg, WEIGHT), null),
+    volumeM3: read(`cargoLines.${at}.volumeM3`, parseMeasure(line.volumeM3, VOLUME), null),
+  }));
+}
+
+function parseValues(form: WaybillForm, problems: Problems): WaybillContent {
+  const read = reader(problems);
+  return {
+    ...mapFields(TEXT_FIELDS, (field) => blankToNull(form[field])),
+    ...parseCharges(form, read),
+    cargoLines: parseCargo(form.cargoLines, read),
+  };
+}
+
+/** The charges as typed so far. Null while an amount cannot be read, since a sum without it would mislead. */
+export function typedCharges(form: Pick<WaybillForm, ChargeField>): Charges | null {
+  const unreadable: Problems = {};
+  const charges = parseCharges(form, reader(unreadable));
+  return Object.keys(unreadable).length === 0 ? charges : null;
+}
+
+/** The cargo as typed so far. A measure that cannot be read counts as not measured. */
+export function typedCargo(lines: WaybillForm['cargoLines']): WaybillContent['cargoLines'] {
+  return parseCargo(lines, reader({}));
 }
 
 function withoutEmptyLines(content: WaybillContent): WaybillContent {

@@ -1,5 +1,5 @@
 import { duesOf, sumOf, totalCents, type Charges, type Dues, type LedgerDirection } from './charges';
-import { formatMoney, parseMoney, plainMoney, type Cents } from './money';
+import { formatMoney, type Cents } from './money';
 
 /** The total with its working, and who hands over what. */
 export type Settlement = Dues & {
@@ -40,8 +40,15 @@ export function signedMoney(cents: Cents, direction: LedgerDirection): string {
   return `${DIRECTION_WORDS[direction].sign} ${formatMoney(cents)}`;
 }
 
-/** The text for one side of a split, given the other as typed. It is blank when that leaves no remainder to name. */
-export function splitRemainder(total: Cents, otherSide: string): string {
-  const other = parseMoney(otherSide);
-  return other.ok && other.value <= total ? plainMoney(total - other.value) : '';
+export type SplitSide = 'splitPrepaidCents' | 'splitCollectCents';
+
+export const OTHER_SIDE: Record<SplitSide, SplitSide> = {
+  splitPrepaidCents: 'splitCollectCents',
+  splitCollectCents: 'splitPrepaidCents',
+};
+
+/** What one side of a split must be for the two to make the total. Null when the other alone is already over it. */
+export function splitRemainder(charges: Charges, side: SplitSide): Cents | null {
+  const remainder = totalCents(charges) - charges[OTHER_SIDE[side]];
+  return remainder < 0 ? null : remainder;
 }

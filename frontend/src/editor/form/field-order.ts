@@ -27,8 +27,8 @@ export function fieldOrder({ cargoLines, ledgerLines }: WaybillForm): string[] {
     'splitPrepaidCents',
     'splitCollectCents',
     ...linePaths('ledgerLines', ledgerLines.length, ['amountCents', 'label', 'counterparty']),
-    'totalCents',
     'codCents',
+    'totalCents',
     'remarks',
   ];
 }
