@@ -11,10 +11,13 @@ import type { Api } from './http/api';
 import { answerError } from './http/errors';
 import { describeApi } from './http/openapi';
 import { checkWithZod } from './http/validation';
+import { integrationRoutes } from './integration/routes';
 import { partyRoutes } from './parties/routes';
 import { dayRoutes } from './waybills/day-routes';
 import { listRoutes } from './waybills/list-routes';
 import { recordRoutes } from './waybills/record-routes';
+import { compressReplies } from './web/compression';
+import { addSecurityHeaders } from './web/security-headers';
 
 export type AppOptions = {
   /** Also gives the server its clock. Whoever opened it closes it. */
@@ -40,6 +43,7 @@ async function serveApi(api: Api, db: Database): Promise<void> {
   api.setNotFoundHandler(() => {
     throw new Refused(notFound('route'));
   });
+  await compressReplies(api);
   await describeApi(api);
 
   api.get('/health', { schema: healthSchema }, async () => {
@@ -47,6 +51,7 @@ async function serveApi(api: Api, db: Database): Promise<void> {
     return { status: 'ok' as const };
   });
   authRoutes(api, db, mint);
+  api.register(async (widerSystem: Api) => integrationRoutes(widerSystem, db), { prefix: '/integration' });
 
   api.register(async (signedIn: Api) => {
     requireSignIn(signedIn, db, mint);
@@ -65,6 +70,7 @@ export async function buildApp({ db, server }: AppOptions): Promise<FastifyInsta
     logController: new LogController({ disableRequestLogging: true }),
     ...server,
   });
+  addSecurityHeaders(app);
   app.register((api: Api) => serveApi(api, db), { prefix: '/api' });
   return app;
 }

@@ -4,10 +4,19 @@ import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 
 import { Mistake } from '../admin/mistake';
+import type { DatabaseLocation } from '../db';
 
 /** In the home folder by default, so that every command finds the same data from wherever it is run. */
 export function dataFolder(): string {
   return resolve(process.env.WAYBILLS_DATA_DIR || join(homedir(), '.waybills'));
+}
+
+/** Where the real data is. The demo has a file of its own. */
+export function databaseLocation(): DatabaseLocation {
+  const url = process.env.DATABASE_URL;
+  if (!url) return { file: join(dataFolder(), 'waybills.db') };
+  if (!/^postgres(ql)?:\/\//.test(url)) throw new Mistake('DATABASE_URL must start with postgres://, or be unset.');
+  return { url };
 }
 
 export type ListenOptions = { port: number; host: string; tlsCert?: string; tlsKey?: string; trustProxy?: string };
