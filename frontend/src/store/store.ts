@@ -74,11 +74,14 @@ function persisted<Slice>(
 
 /** Left to redux-persist's timer, a branch chosen just before a crash would be forgotten. */
 function writeAtOnce(store: AppStore, persistor: Persistor): void {
-  let before = store.getState();
+  let flushed: State | null = store.getState();
   store.subscribe(() => {
-    const { directory, preferences } = before;
-    before = store.getState();
-    if (directory !== before.directory || preferences !== before.preferences) void persistor.flush();
+    const { directory, preferences } = store.getState();
+    if (!flushed || (directory === flushed.directory && preferences === flushed.preferences)) return;
+    // A flush is itself an action, and renews both slices.
+    flushed = null;
+    void persistor.flush();
+    flushed = store.getState();
   });
 }
 
@@ -103,9 +106,7 @@ export function openStore(storage: KeyValueStore, caches: CacheFiles, owner: str
     devTools: false,
   });
   return new Promise((resolve) => {
-    const persistor = persistStore(store, null, () => {
-      writeAtOnce(store, persistor);
-      resolve(store);
-    });
+    const persistor = persistStore(store, null, () => resolve(store));
+    writeAtOnce(store, persistor);
   });
 }
