@@ -103,3 +103,19 @@ export function formOf(content: WaybillContent): WaybillForm {
     })),
   };
 }
+
+/** A new waybill like an old one. The numbers belong to the old shipment, so they are left blank. */
+export function repeatForm(content: WaybillContent, date: LocalDate): WaybillForm {
+  return { ...formOf(content), number: '', customerRef: '', date };
+}
+
+type Typed = Record<string, string | Record<string, string>[]>;
+
+/** Whether two forms, or two of their lines, read the same to the letter. */
+export function sameTyping(a: Typed, b: Typed): boolean {
+  return Object.entries(a).every(([field, mine]) => {
+    const other = b[field];
+    if (!Array.isArray(mine) || !Array.isArray(other)) return field === 'id' || mine === other;
+    return mine.length === other.length && mine.every((line, at) => sameTyping(line, other[at]!));
+  });
+}

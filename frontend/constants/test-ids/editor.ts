@@ -33,7 +33,6 @@ export const editorIds = {
   previousPrint: 'editor-previous-print',
   kept: 'editor-kept',
   keptResume: 'editor-kept-resume',
-  keptDiscard: 'editor-kept-discard',
   resumed: 'editor-resumed',
   missing: 'editor-missing',
   switchBranch: 'editor-switch-branch',

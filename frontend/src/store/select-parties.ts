@@ -41,9 +41,11 @@ export const selectParties: (state: State, orgId: string) => readonly PartyView[
   },
 );
 
-const keysMade = new WeakMap<Party, SearchKeys>();
+type Searched = Pick<Party, 'name' | 'contact' | 'phone'>;
 
-export function partySearchKeys(party: Party): SearchKeys {
+const keysMade = new WeakMap<Searched, SearchKeys>();
+
+export function partySearchKeys(party: Searched): SearchKeys {
   let keys = keysMade.get(party);
   if (!keys) keysMade.set(party, (keys = searchKeys([party.name, party.contact], [party.phone])));
   return keys;

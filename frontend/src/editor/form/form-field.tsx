@@ -7,7 +7,7 @@ import { TextField, type TextFieldProps } from '@/src/components/text-field';
 import { useEditor } from './editor-context';
 import type { TextPath } from './field-order';
 import { checkField } from './problems';
-import type { SuggestionKeys } from './suggestions';
+import type { SuggestionKeys } from './suggestion-keys';
 import { usePlace, useWaybillForm } from './use-field';
 
 export type FormFieldProps = Omit<TextFieldProps, 'value' | 'ref'> & {
@@ -51,6 +51,7 @@ export function FormField({ path, keys, error, ...props }: FormFieldProps): Reac
       }}
       onBlur={(event) => {
         if (!readOnly && form.getValues(path)) check.current = setTimeout(checkField, CHECK_AFTER_MS, form, path);
+        keys?.marked.set(-1);
         props.onBlur?.(event);
       }}
     />

@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native';
 import { useEditor } from './editor-context';
 import type { TextPath } from './field-order';
 import { FormField, type FormFieldProps } from './form-field';
-import { SuggestionStrip, useSuggestionKeys } from './suggestions';
+import { useSuggestionKeys } from './suggestion-keys';
+import { SuggestionStrip } from './suggestion-strip';
 import { useWaybillForm } from './use-field';
 
 type Props = FormFieldProps & {
@@ -29,7 +30,7 @@ export function SuggestingField({ suggest, ...field }: Props): ReactElement {
       fields.focusAfter(field.path);
     },
   }));
-  const keys = useSuggestionKeys(suggestions);
+  const keys = useSuggestionKeys();
 
   return (
     <FormField
@@ -39,7 +40,7 @@ export function SuggestingField({ suggest, ...field }: Props): ReactElement {
       onBlur={() => setFocused(false)}
       accessory={
         suggestions.length > 0 && (
-          <SuggestionStrip suggestions={suggestions} marked={keys.marked} testID={field.testID} style={styles.strip} />
+          <SuggestionStrip suggestions={suggestions} keys={keys} testID={field.testID} style={styles.strip} />
         )
       }
     />

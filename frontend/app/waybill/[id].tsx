@@ -1,0 +1,1 @@
+export { StoredWaybillScreen as default } from '@/src/editor/waybill-screens';

@@ -1,0 +1,1 @@
+export { NewWaybillScreen as default } from '@/src/editor/waybill-screens';

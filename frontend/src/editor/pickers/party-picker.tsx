@@ -1,0 +1,40 @@
+import type { PartyType } from '@waybills/domain';
+import type { ReactElement } from 'react';
+
+import { pickerIds } from '@/constants/test-ids/editor';
+import { Button } from '@/src/components/button';
+import { useAppSelector } from '@/src/hooks/workspace';
+import { selectCitiesById } from '@/src/store/select-directory';
+
+import { useEditor } from '../form/editor-context';
+import { describeParty, findParties, selectKnownParties, type KnownParty } from '../parties/known-parties';
+import { PickerSheet } from './picker-sheet';
+
+type Props = { type: PartyType; onPick(party: KnownParty): void; onCreate(typed: string): void; onClose(): void };
+
+export function PartyPicker({ type, onPick, onCreate, onClose }: Props): ReactElement {
+  const { branch } = useEditor();
+  const known = useAppSelector((state) => selectKnownParties(state, branch, type));
+  const cities = useAppSelector(selectCitiesById);
+
+  return (
+    <PickerSheet
+      title={`Choose a ${type}`}
+      searchLabel="Search by name or phone"
+      find={(typed) => findParties(known, typed)}
+      describe={(party) => ({ title: party.name, detail: describeParty(party, cities) })}
+      emptyHint={`Check the spelling, or create the ${type} with the button above.`}
+      creator={(typed) => (
+        <Button
+          kind="washed"
+          icon="add"
+          label={typed ? `Create “${typed}”` : `Create a new ${type}`}
+          onPress={() => (onClose(), onCreate(typed))}
+          testID={pickerIds.create}
+        />
+      )}
+      onPick={(party) => (onClose(), onPick(party))}
+      onClose={onClose}
+    />
+  );
+}

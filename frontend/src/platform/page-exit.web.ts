@@ -1,0 +1,18 @@
+export function guardPageExit(ask: () => Promise<boolean>): () => void {
+  const watching = new AbortController();
+  const options = { capture: true, signal: watching.signal };
+  const here = { state: history.state, url: location.href };
+
+  // The address has already changed, and the router would leave it so even if the user chose to stay.
+  async function onBack(event: PopStateEvent): Promise<void> {
+    event.stopImmediatePropagation();
+    history.pushState(here.state, '', here.url);
+    if (!(await ask())) return;
+    watching.abort();
+    history.back();
+  }
+
+  addEventListener('beforeunload', (event) => event.preventDefault(), options);
+  addEventListener('popstate', onBack, options);
+  return () => watching.abort();
+}
