@@ -25,7 +25,6 @@ export const chargeIds = {
 
 export const ledgerIds = {
   undo: 'ledger-undo',
-  limit: 'ledger-limit',
   add: (direction: LedgerDirection) => `ledger-add-${direction}`,
   line: (at: number) => `ledger-line-${at}`,
   direction: (direction: LedgerDirection, at: number) => `ledger-${direction}-${at}`,

@@ -1,5 +1,5 @@
 import { DIRECTION_WORDS, LEDGER_DIRECTIONS, type LedgerDirection } from '@waybills/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -28,7 +28,13 @@ const directionsOf = (at: number): Choice<LedgerDirection>[] =>
     testID: ledgerIds.direction(value, at),
   }));
 
-export function LedgerLine({ at, onRemove }: { at: number; onRemove(at: number): void }): ReactElement {
+export const LedgerLine = memo(function LedgerLine({
+  at,
+  onRemove,
+}: {
+  at: number;
+  onRemove(at: number): void;
+}): ReactElement {
   const { store } = useWorkspace();
   const { branch } = useEditor();
   const { control, getValues } = useWaybillForm();
@@ -90,7 +96,7 @@ export function LedgerLine({ at, onRemove }: { at: number; onRemove(at: number):
       />
     </LineCard>
   );
-}
+});
 
 // Side by side where they fit, and one above the other on a narrow phone.
 const styles = StyleSheet.create({
