@@ -43,7 +43,7 @@ export async function listen(db: Database, options: ListenOptions, notes: string
   const https = readCertificate(options);
   const app = await buildApp({ db, server: { logger: FAILURES_ONLY, trustProxy, ...(https && { https }) } });
   if (existsSync(WEB_FOLDER)) await app.register(webApp, { root: WEB_FOLDER });
-  else console.error('The web app is not built, so only the API is served. Run “node scripts/build.js”.');
+  else console.error('The web app is not built, so only the API is served. Run “npm run build”.');
 
   const stopped = stopSignal();
   await app.listen({ host, port });
