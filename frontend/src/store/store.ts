@@ -62,7 +62,7 @@ function persisted<Slice>(
   let loaded = false;
   const storage: Storage = {
     getItem: () => read(key).then((text) => ((loaded = true), text)),
-    setItem: async (_, text) => (loaded ? write(key, text) : undefined),
+    setItem: async (_, text) => (loaded ? write(key, text).catch(() => undefined) : undefined),
     removeItem: async () => undefined,
   };
   const config = { key, storage, timeout: 0, version: FORMAT };
