@@ -15,13 +15,15 @@ function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   // Without this, tests would skip the React Compiler that the app is built with.
   const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
+  // Jest has no `import()`, with which the app loads its heavier parts.
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     rootDir: __dirname,
     transform: {
       ...preset.transform,
-      '\\.[jt]sx?$': ['babel-jest', { caller, configFile: require.resolve('./babel.config.js') }],
+      '\\.[jt]sx?$': ['babel-jest', { caller, plugins, configFile: require.resolve('./babel.config.js') }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

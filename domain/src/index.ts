@@ -12,6 +12,7 @@ export * from './measures';
 export * from './merge';
 export * from './money';
 export * from './party';
+export * from './party-merge';
 export * from './phone';
 export * from './pricing';
 export * from './read-form';

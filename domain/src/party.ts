@@ -42,10 +42,13 @@ export const partySchema = z.object({
 });
 export type Party = z.infer<typeof partySchema>;
 
-const PARTY_FIELDS = ['type', 'name', 'contact', 'phone', 'cityId', 'address', 'deleted'] as const;
+export const PARTY_FIELDS = ['type', 'name', 'contact', 'phone', 'cityId', 'address', 'deleted'] as const;
 
-type Compared = Pick<Party, (typeof PARTY_FIELDS)[number]>;
+export type PartyField = (typeof PARTY_FIELDS)[number];
 
-export function sameParty(a: Compared, b: Compared): boolean {
+/** All that a save can change. */
+export type PartyState = Pick<Party, PartyField>;
+
+export function sameParty(a: PartyState, b: PartyState): boolean {
   return PARTY_FIELDS.every((field) => a[field] === b[field]);
 }

@@ -1,4 +1,12 @@
-import { duesOf, formatMoney, METHOD_WORDS, sumOf, type Cents, type Waybill } from '@waybills/domain';
+import {
+  DIRECTION_WORDS,
+  formatMoney,
+  METHOD_WORDS,
+  settlementOf,
+  signedMoney,
+  type Cents,
+  type Waybill,
+} from '@waybills/domain';
 
 import { BOXES_FRAME } from './boxes';
 import { html, type Html } from './html';
@@ -12,21 +20,25 @@ const LEDGER_COLUMNS: Column[] = [
   { title: 'Amount', kind: 'figure' },
 ];
 
-const line = (label: string, cents: Cents, look = ''): Html =>
-  html`<p class="across ${look}"><span>${label}</span> <span class="figure">${formatMoney(cents)}</span></p>`;
+const line = (label: string, amount: Cents | string, look = ''): Html =>
+  html`<p class="across ${look}">
+    <span>${label}</span> <span class="figure">${typeof amount === 'string' ? amount : formatMoney(amount)}</span>
+  </p>`;
 
 export function ledgerBlocks({ ledgerLines }: Waybill): Block[] {
-  const rows = ledgerLines.map(({ direction, counterparty, label, amountCents }) =>
-    direction === 'receivable'
-      ? ['Receivable', counterparty, label, formatMoney(amountCents)]
-      : ['Payable', counterparty, label, formatMoney(-amountCents)],
-  );
+  const rows = ledgerLines.map(({ direction, counterparty, label, amountCents }) => [
+    DIRECTION_WORDS[direction].name,
+    counterparty,
+    label,
+    signedMoney(amountCents, direction),
+  ]);
   return tableBlocks(LEDGER_COLUMNS, rows);
 }
 
 /** How the waybill is paid, beside charges that add up to its total. */
 export function chargesBlock(waybill: Waybill): Block {
   const method = METHOD_WORDS[waybill.settlementMethod];
+  const { receivablesCents, payablesCents } = settlementOf(waybill);
   const isSplit = waybill.settlementMethod === 'split';
   return {
     height: BOXES_FRAME + 112,
@@ -43,8 +55,8 @@ export function chargesBlock(waybill: Waybill): Block {
         ${[
           line('Freight', waybill.freightCents),
           line('Other fees', waybill.otherFeesCents),
-          line('Other receivables', sumOf(waybill.ledgerLines, 'receivable')),
-          line('Other payables', -sumOf(waybill.ledgerLines, 'payable')),
+          line('Other receivables', signedMoney(receivablesCents, 'receivable')),
+          line('Other payables', signedMoney(payablesCents, 'payable')),
           line('Total', waybill.totalCents, 'total name'),
         ]}
       </div>
@@ -54,7 +66,7 @@ export function chargesBlock(waybill: Waybill): Block {
 
 /** What the driver collects, beside the box that the consignee signs. */
 export function signOffBlock(waybill: Waybill): Block {
-  const { dueOnDeliveryCents } = duesOf(waybill);
+  const { dueOnDeliveryCents, driverCollectsCents } = settlementOf(waybill);
   return {
     height: BOXES_FRAME + 86,
     html: html`<div class="boxes collect">
@@ -63,7 +75,7 @@ export function signOffBlock(waybill: Waybill): Block {
         ${[
           line('Charges due on delivery', dueOnDeliveryCents),
           line('Cash on delivery', waybill.codCents),
-          line('To collect', dueOnDeliveryCents + waybill.codCents, 'total name'),
+          line('To collect', driverCollectsCents, 'total name'),
         ]}
       </div>
       <div class="sign">

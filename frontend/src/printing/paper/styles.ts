@@ -141,6 +141,7 @@ export const STYLES = html`<style>
   .row .index {
     flex: none;
     width: 38px;
+    white-space: nowrap;
   }
   .row .kind,
   .row .figure {
