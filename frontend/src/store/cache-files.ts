@@ -8,8 +8,9 @@ const PIECE_LENGTH = 300_000;
 /** Named texts of any size that the server can send again, so any failure here is only a miss. */
 export type CacheFiles = {
   read(name: string): Promise<string | null>;
-  write(name: string, text: string): Promise<void>;
-  remove(name: string): Promise<void>;
+  /** False when it failed. */
+  write(name: string, text: string): Promise<boolean>;
+  remove(name: string): Promise<boolean>;
   names(): Promise<string[]>;
   /** Ends all writing, so that nothing lands after a sign-out has cleared the caches. */
   close(): Promise<void>;
@@ -32,8 +33,8 @@ export function createCacheFiles({ storage, newId }: Device, owner: string): Cac
   const inTurn = createTurns();
   let closed = false;
 
-  const change = (task: () => Promise<void>): Promise<void> =>
-    inTurn(root, async () => (closed ? undefined : task())).catch(() => undefined);
+  const change = (task: () => Promise<void>): Promise<boolean> =>
+    inTurn(root, async () => !closed && task().then(() => true)).catch(() => false);
 
   return {
     async read(name) {
@@ -56,9 +57,10 @@ export function createCacheFiles({ storage, newId }: Device, owner: string): Cac
         const keys = pieces.map((_, place) => `${edition}|${place}`);
         try {
           for (const [place, key] of keys.entries()) await storage.set(key, pieces[place]!);
-        } catch {
+        } catch (error) {
           // Half an edition would only fill the disk further.
-          return storage.remove(keys);
+          await storage.remove(keys);
+          throw error;
         }
         await storage.remove(old);
       }),

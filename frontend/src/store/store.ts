@@ -57,7 +57,7 @@ function persisted<Slice>(
   key: string,
   reducer: Reducer<Slice>,
   read: CacheFiles['read'],
-  write: CacheFiles['write'],
+  write: (key: string, text: string) => Promise<unknown>,
 ): Reducer<Slice> {
   let loaded = false;
   const storage: Storage = {

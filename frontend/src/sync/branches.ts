@@ -4,9 +4,12 @@ import { selectCurrentBranch } from '../store/select-directory';
 import { trimWaybills } from '../store/shelves';
 import type { RefreshParties } from './address-book';
 import type { Cache } from './cache';
-import type { Context } from './context';
+import { within, type Context } from './context';
 import type { Load } from './loads';
 import type { WaybillList } from './waybill-list';
+
+/** A large address book takes a while to read, so the list goes first, but a slow server must not hold the book back. */
+const LIST_HEAD_START_MS = 500;
 
 export type Branches = {
   /** Switches at once, shows the branch's cached list and reloads it. */
@@ -24,7 +27,7 @@ export type Branches = {
 type Parts = { cache: Cache; load: Load; list: WaybillList; refreshParties: RefreshParties };
 
 export function createBranches(
-  { store, client, clock }: Context,
+  { store, client, clock, device }: Context,
   { cache, load, list, refreshParties }: Parts,
 ): Branches {
   const { accessLoaded, citiesLoaded, lossExplained } = directorySlice.actions;
@@ -32,8 +35,9 @@ export function createBranches(
   async function refreshCurrent(): Promise<void> {
     const branch = selectCurrentBranch(store.getState());
     if (!branch) return;
-    await list.refresh(branch.id);
-    await refreshParties(branch.orgId);
+    const listed = list.refresh(branch.id);
+    await within(device.clock, LIST_HEAD_START_MS, listed, undefined);
+    await Promise.all([listed, refreshParties(branch.orgId)]);
   }
 
   async function choose(branchId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import type { CacheFiles } from '../store/cache-files';
+import { createShelfFiles } from '../store/shelf-files';
+import type { PartyShelf, WaybillShelf } from '../store/shelves';
 import type { State } from '../store/store';
-import { decode, encode } from '../store/stored-format';
 import type { Rows, Table } from '../store/table';
 import type { Context } from './context';
 
@@ -28,12 +29,12 @@ export type ShelfKeeper<Shelf> = {
 };
 
 /** Keeps one kind of shelf in the store and, a moment later and trimmed, on disk. */
-export function createShelfKeeper<Shelf>(
+export function createShelfKeeper<Shelf extends WaybillShelf | PartyShelf>(
   { store, clock }: Context,
   files: CacheFiles,
   kind: ShelfKind<Shelf>,
 ): ShelfKeeper<Shelf> {
-  const prefix = `${kind.name} `;
+  const disk = createShelfFiles(files, kind.name, kind.trim);
   const reading = new Map<string, Promise<void>>();
   const changed = new Set<string>();
   let written = Promise.resolve();
@@ -46,12 +47,9 @@ export function createShelfKeeper<Shelf>(
   }
 
   async function read(key: string): Promise<void> {
-    const stored = await files
-      .read(prefix + key)
-      .then((text) => (text === null ? kind.blank : decode<Shelf>(text)))
-      .catch(() => kind.blank);
+    const stored = await disk.read(key);
     reading.delete(key);
-    put(key, stored);
+    put(key, stored ?? kind.blank);
   }
 
   async function open(key: string): Promise<Shelf> {
@@ -65,7 +63,7 @@ export function createShelfKeeper<Shelf>(
     changed.clear();
     for (const key of keys) {
       const shelf = held(key);
-      if (shelf) await files.write(prefix + key, encode(kind.trim(shelf)));
+      if (shelf) await disk.write(key, shelf);
     }
   }
 
@@ -90,9 +88,7 @@ export function createShelfKeeper<Shelf>(
       const isGone = (key: string): boolean => !keys.includes(key) || !kind.allowed(store.getState(), key);
       for (const key of Object.keys(kind.select(store.getState())).filter(isGone))
         store.dispatch(kind.table.put({ [key]: null }));
-      for (const name of await files.names()) {
-        if (name.startsWith(prefix) && isGone(name.slice(prefix.length))) await files.remove(name);
-      }
+      await disk.removeWhere(isGone);
     },
   };
 }
