@@ -33,6 +33,7 @@ export type Journal = {
   /** The statuses that the server has answered each idempotency key with. */
   answers: Map<string, number[]>;
   refusedRecords: Set<string>;
+  givenUpRecords: Set<string>;
   /** Records that a late copy of a request created after the device had been told no. */
   acceptedLate: Set<string>;
   autoNumbers: Set<string>;
@@ -56,11 +57,13 @@ export const isBy = (act: Act, { handset, userId }: Author): boolean =>
 export function createJournal(): Journal {
   const acts: Act[] = [];
   const violations: string[] = [];
+  const givenUpRecords = new Set<string>();
   const add = <Added extends Act>(act: Added): Added => (acts.push(act), act);
 
   return {
     acts,
     violations,
+    givenUpRecords,
     onServer: new Map(),
     applied: new Set(),
     answers: new Map(),
@@ -79,6 +82,7 @@ export function createJournal(): Journal {
     },
 
     giveUp(author, recordId, kinds = ['edit', 'void', 'print']) {
+      givenUpRecords.add(recordId);
       for (const act of acts) {
         if (act.recordId === recordId && isBy(act, author) && act.fate === 'stored' && kinds.includes(act.kind))
           act.fate = 'givenUp';

@@ -64,13 +64,23 @@ export function watchWrite(journal: Journal, after: Waybill | Party, actorId: st
   journal.onServer.set(after.id, after);
 }
 
-export function watchReply(journal: Journal, { method, url, headers }: Request, { status }: Reply): void {
+/** The request builds on all that the server holds, and no refusal or discard has broken the chain of its edits. */
+function isRefusedForNothing(journal: Journal, recordId: string, request: Request, reply: Reply): boolean {
+  if (JSON.parse(reply.body).code !== 'version_conflict') return false;
+  if (journal.refusedRecords.has(recordId) || journal.givenUpRecords.has(recordId)) return false;
+  const sent = marksOf(JSON.parse(request.body!));
+  return marksOf(journal.onServer.get(recordId)).every((mark) => sent.includes(mark)) && journal.onServer.has(recordId);
+}
+
+export function watchReply(journal: Journal, request: Request, reply: Reply): void {
+  const [{ method, url, headers }, { status }] = [request, reply];
   journal.require(status < 500, 'server error', `${method} ${url}`);
   const key = headers['idempotency-key'];
   if (!key || status === 401) return;
   const recordId = url.split('/')[3] ?? '';
   const earlier = journal.answers.get(key) ?? [];
-  journal.require(status !== 409 || !earlier.includes(200), 'conflict with its own write', `${method} ${url}`);
+  const isOwn = status === 409 && (earlier.includes(200) || isRefusedForNothing(journal, recordId, request, reply));
+  journal.require(!isOwn, 'conflict with its own write', `${method} ${url}`);
   if (status >= 400) journal.refusedRecords.add(recordId);
   else if (earlier.some((answer) => answer >= 400)) journal.acceptedLate.add(recordId);
   journal.answers.set(key, [...earlier, status]);

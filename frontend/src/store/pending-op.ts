@@ -16,7 +16,7 @@ const progress = {
   recordId: z.string(),
   orgId: z.string(),
   queuedAt: z.number(),
-  /** Stored before the first request. From then on the op may have reached the server, and never changes. */
+  /** Stored before the first request. From then on the server may hold the record, and the op never changes. */
   frozen: z.boolean(),
   attempts: z.number(),
   lastError: z.string().nullable(),

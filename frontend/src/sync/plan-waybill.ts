@@ -105,7 +105,9 @@ export function planSave(standing: Standing, edit: WaybillEdit): Plan<WaybillOp,
   const stamp = { id: edit.id, orgId, userId: context.user.id, at: new Date(now).toISOString(), today: localDate(now) };
   const saved = afterSave(under, verdict.input, stamp);
   const payload = { ...saved, status, createdAt: view?.waybill.createdAt ?? saved.createdAt };
-  const op: Upsert = { ...opOn(standing, payload, under), op: 'upsert', payload };
+  // An editor that outlived the discarding of its saves cannot tell whether one of them had reached the server.
+  const frozen = !view && edit.base !== null;
+  const op: Upsert = { ...opOn(standing, payload, under), op: 'upsert', payload, frozen };
   if (attention) return { kind: 'planned', queue: corrected(queue, op) };
 
   const last = queue.ops.at(-1);

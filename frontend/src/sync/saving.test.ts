@@ -118,6 +118,15 @@ describe('deleting', () => {
     expect([await isRefused(held), await isRefused(doubtful)]).toEqual([true, true]);
   });
 
+  test('stays refused when an editor left open saves again after a discard', async () => {
+    phone.losesReplyTo = 'saveWaybill';
+    const { waybill } = await app.enter({ status: 'draft' });
+    await phone.setOnline(false);
+    await app.workspace.queue.discard(waybill.id);
+    expect((await app.edit(waybill, { remarks: 'Again' })).kind).toBe('queued');
+    expect(await isRefused(waybill)).toBe(true);
+  });
+
   test('stays refused after correcting a change whose refusal proves nothing', async () => {
     phone.losesReplyTo = 'saveWaybill';
     const { waybill } = await app.enter({ status: 'draft' });
