@@ -23,8 +23,7 @@ const selectCaller = prepared((db, { sessionId }: Slots<{ sessionId: string }>) 
     .leftJoin('memberships', 'memberships.userId', 'users.id')
     .select(['users.id', 'email', 'name', 'orgId', 'role', 'branchIds'])
     .where('sessions.id', '=', sessionId)
-    .where('disabledAt', 'is', null)
-    .orderBy('orgId'),
+    .where('disabledAt', 'is', null),
 );
 
 /** A token names only its session. Rights are read afresh, so a change by any process holds from the next request. */

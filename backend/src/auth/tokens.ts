@@ -23,7 +23,7 @@ export async function openTokenMint({ sql, now }: Database): Promise<TokenMint> 
     .executeTakeFirstOrThrow();
   const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
   // The library would judge expiry by the system's clock, and the server has its own.
-  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true, cache: true });
 
   return {
     accessToken: (sid) => sign({ sid, exp: Math.floor((now() + ACCESS_TOKEN_MS) / 1000) }),

@@ -57,6 +57,8 @@ export function sqliteDialect(file: string): Dialect {
   const connection = new Sqlite(file, { timeout: 30_000 });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
+  // Saves rewrite the same index pages again and again, and a checkpoint copies each only once.
+  connection.pragma('wal_autocheckpoint = 8000');
 
   const config = { database: keepingStatements(connection) };
   return Object.assign(new SqliteDialect(config), {

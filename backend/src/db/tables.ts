@@ -69,6 +69,8 @@ export type Tables = {
   waybills: WaybillRow;
   /** A waybill's ledger lines summed by direction and counterparty, for the day summary. */
   ledgerSums: { waybillSeq: number; direction: LedgerDirection; counterparty: string | null; amountCents: number };
+  /** SQLite only: the waybills that its search index has yet to take in. */
+  searchBacklog: { seq: number; branchId: string };
   history: Omit<HistoryEntry, 'changes'> & { waybillSeq: number; changes: string };
   numberCounters: { branchId: string; date: string; lastSequence: number };
   numberLeases: Lease & { installationId: string };

@@ -53,10 +53,18 @@ export function createWriteQueue({ sql: db, engine }: Reader, now: () => number)
     }
   }
 
+  /** Lets requests join the group for as long as each turn of the event loop brings more. No timer is involved. */
+  async function gather(): Promise<void> {
+    let gathered;
+    do {
+      gathered = waiting.length;
+      await setImmediate();
+    } while (waiting.length > gathered && waiting.length < MOST_IN_GROUP);
+  }
+
   async function drain(): Promise<void> {
     do {
-      // Lets the requests that have already arrived join the group.
-      await setImmediate();
+      await gather();
       await commit(waiting.splice(0, MOST_IN_GROUP));
     } while (waiting.length > 0);
     draining = null;

@@ -1,29 +1,39 @@
-import { invalid, Refused, type Problems } from '@waybills/domain';
+import { invalid, Refused } from '@waybills/domain';
 
-import { prepared, type Reader } from '../db';
+import { prepared, type Reader, type Slots } from '../db';
 
-type Referenced = 'city' | 'party';
+/** The fields by which records name cities and parties. */
+const REFERENCES = {
+  originCityId: 'city',
+  destCityId: 'city',
+  consignorId: 'party',
+  consigneeId: 'party',
+  cityId: 'city',
+} as const;
+const TABLES = { city: 'cities', party: 'parties' } as const;
 
-const finder = (
-  table: 'cities' | 'parties',
-): ((reader: Reader, values: { id: string; orgId: string }) => Promise<unknown[]>) =>
-  prepared((db, { id, orgId }) => db.selectFrom(table).select('id').where('id', '=', id).where('orgId', '=', orgId));
+type Field = keyof typeof REFERENCES;
+type Referring = { orgId: string } & Partial<Record<Field, string | null>>;
+
+const FIELDS = Object.keys(REFERENCES) as Field[];
 
 // A deleted party is still found: a device may have picked it before it heard of the deletion.
-const FIND = { city: finder('cities'), party: finder('parties') };
+const selectOwners = prepared((db, record: Slots<Referring>) =>
+  db.selectNoFrom(
+    FIELDS.map((field) =>
+      db
+        .selectFrom(TABLES[REFERENCES[field]])
+        .select('orgId')
+        .where('id', '=', record[field].$castTo<string>())
+        .as(field),
+    ),
+  ),
+);
 
-/** Refuses a record whose `fields` name a city or party that its organisation does not have. */
-export async function checkReferences<Field extends string>(
-  reader: Reader,
-  record: { orgId: string } & Record<NoInfer<Field>, string | null>,
-  fields: Record<Field, Referenced>,
-): Promise<void> {
-  const problems: Problems = {};
-  for (const field in fields) {
-    const id = record[field];
-    if (id === null) continue;
-    const [found] = await FIND[fields[field]](reader, { id, orgId: record.orgId });
-    if (!found) problems[field] = `No such ${fields[field]}`;
-  }
-  if (Object.keys(problems).length > 0) throw new Refused(invalid(problems));
+/** Refuses a waybill or party that names a city or party which its organisation does not have. */
+export async function checkReferences(reader: Reader, record: Referring): Promise<void> {
+  const [owners] = await selectOwners(reader, record);
+  const unknown = FIELDS.filter((field) => record[field] && owners![field] !== record.orgId);
+  if (unknown.length === 0) return;
+  throw new Refused(invalid(Object.fromEntries(unknown.map((field) => [field, `No such ${REFERENCES[field]}`]))));
 }

@@ -35,7 +35,7 @@ export async function saveParty(writer: Writer, request: FastifyRequest, id: str
     if ((input.orgId ?? orgId) !== orgId) throw new Refused(invalid({ orgId: 'A party’s organisation never changes' }));
 
     const party = afterPartySave(input, { id, orgId, at: writer.at });
-    await checkReferences(writer, party, { cityId: 'city' });
+    await checkReferences(writer, party);
     const row = partyRowOf(party);
     await writer.sql
       .insertInto('parties')

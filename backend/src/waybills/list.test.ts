@@ -9,7 +9,8 @@ const { SH01, HZ01 } = BRANCHES;
 const LIST = `/waybills?branchId=${SH01.id}`;
 
 const idsOf = (waybills) => waybills.map(({ id }) => id);
-const search = async (call, q, status = '') => idsOf(await walk(call, `${LIST}&${new URLSearchParams({ q, status, limit: 20 })}`));
+const search = async (call, q, status = '') =>
+  idsOf(await walk(call, `${LIST}&${new URLSearchParams({ q, status, limit: 20 })}`));
 const start = async () => (await serverForTest()).as('supervisor');
 
 test('pages run newest first, and a new waybill neither repeats nor hides a row', async () => {
@@ -38,10 +39,24 @@ describe('search', () => {
     const fields = { number: 'SH01250314-0007', consigneeName: 'José 王小明 100%', consigneePhone: '(021) 5555-0100' };
     const { id } = await addWaybill(call, fields);
     await addWaybill(call, { ...fields, number: 'OTHER-1' }, HZ01);
-    for (const q of ['sh01', '14‑0007', '7', 'JOSE', 'é', '小明', '王', '0%', '55550100', '555 501', '０２１', ']C1SH01250314-0007']) {
+    for (const q of [
+      'sh01',
+      '14‑0007',
+      '7',
+      'JOSE',
+      'é',
+      '小明',
+      '王',
+      '0%',
+      '55550100',
+      '555 501',
+      '０２１',
+      ']C1SH01250314-0007',
+    ]) {
       expect(await search(call, q), q).toEqual([id]);
     }
-    for (const q of ['明小', '_', 'jo%e', '"jose', 'jose OR 王', "'; --", '0007jos']) expect(await search(call, q), q).toEqual([]);
+    for (const q of ['明小', '_', 'jo%e', '"jose', 'jose OR 王', "'; --", '0007jos'])
+      expect(await search(call, q), q).toEqual([]);
   });
 
   test('follows edits and changes of status', async () => {
@@ -54,6 +69,18 @@ describe('search', () => {
     expect(await search(call, '李敏', 'voided')).toEqual([draft.id]);
   });
 
+  test('follows an edit of an old waybill, at once and after many later saves', async () => {
+    const call = await (await demoForTest(300)).as('supervisor');
+    const old = (await walk(call, `${LIST}&status=submitted&limit=200`)).at(-1);
+    await call('PUT', `/waybills/${old.id}`, { ...old, consigneeName: '诸葛青' });
+    for (const later of [0, 300]) {
+      await Promise.all(Array.from({ length: later }, () => addWaybill(call)));
+      expect(await search(call, '诸葛')).toEqual([old.id]);
+      expect(await search(call, old.number)).toEqual([old.id]);
+      expect(await search(call, old.consigneeName)).not.toContain(old.id);
+    }
+  });
+
   test('agrees with the app’s own matching on pieces of the sample data', async () => {
     const call = await (await demoForTest(300)).as('clerk');
     const all = await walk(call, `${LIST}&limit=200`);
@@ -63,7 +90,9 @@ describe('search', () => {
       const text = dice.pick(all)[dice.pick(['number', 'consigneeName', 'consigneePhone', 'consignorPhone'])];
       const q = text.substr(dice.between(0, text.length - 1), dice.between(1, 9));
       const status = dice.pick(['', '', ...WAYBILL_STATUSES]);
-      const expected = all.filter((row) => matchesSearch(waybillSearchKeys(row), searchTerms(q)) && [row.status, ''].includes(status));
+      const expected = all.filter(
+        (row) => matchesSearch(waybillSearchKeys(row), searchTerms(q)) && [row.status, ''].includes(status),
+      );
       expect(await search(call, q, status), `${q} ${status}`).toEqual(idsOf(expected));
     }
   });
@@ -85,7 +114,9 @@ test('the last shipment is the consignor’s newest that counts, on the route wh
   await addWaybill(call, { consignorName, ...route, status: 'draft' });
   await addWaybill(call, { consignorName, ...route }, HZ01);
   await addWaybill(call, route);
-  await call('POST', `/waybills/${(await addWaybill(call, { consignorName, ...route })).id}/void`, { reason: 'Cancelled' });
+  await call('POST', `/waybills/${(await addWaybill(call, { consignorName, ...route })).id}/void`, {
+    reason: 'Cancelled',
+  });
 
   const last = async (query) =>
     (await call('GET', `/waybills/last-shipment?${new URLSearchParams({ branchId: SH01.id, ...query })}`)).body.items;

@@ -2,7 +2,7 @@ import { describeWrite, type HistoryEntry, type Waybill } from '@waybills/domain
 
 import { prepared, slotsOf, type Reader, type Slots, type Tables, type WaybillRow, type Writer } from '../db';
 import { ledgerSumsOf, rowOf, waybillOf } from './rows';
-import { SEARCH_INDEX, waybillTokens } from './search';
+import { SEARCH_INDEX } from './search';
 
 /** Whom the history names for a change. The wider system has no user id. */
 export type Author = Pick<HistoryEntry, 'actorId' | 'actorName'>;
@@ -77,9 +77,6 @@ export async function storeWaybill(
     for (const sum of ledgerSumsOf(after)) await insertLedgerSum(writer, sum);
   }
 
-  const tokens = waybillTokens(after);
-  if (!before || String(tokens) !== String(waybillTokens(before))) {
-    await SEARCH_INDEX[writer.engine].put(writer, { seq: row.seq, tokens });
-  }
+  if (changes.length > 0) await SEARCH_INDEX[writer.engine].put(writer, row);
   return row.document;
 }

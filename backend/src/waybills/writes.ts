@@ -26,8 +26,6 @@ export type WaybillRequest = FastifyRequest<{ Params: { id: string } }>;
 /** Each checks access, then replay, then the domain's rules, and returns the stored waybill as JSON. */
 export type WaybillWrite = (writer: Writer, request: WaybillRequest, now: number) => Promise<string>;
 
-const REFERENCES = { originCityId: 'city', destCityId: 'city', consignorId: 'party', consigneeId: 'party' } as const;
-
 const authorOf = ({ caller: { user } }: FastifyRequest): Author => ({ actorId: user.id, actorName: user.name });
 
 export const saveWaybill: WaybillWrite = async (writer, request, now) => {
@@ -44,7 +42,7 @@ export const saveWaybill: WaybillWrite = async (writer, request, now) => {
   return once(writer, request, async () => {
     const input = allowed(judgeSave(role, stored, body));
     const waybill = afterSave(stored, input, { id, orgId, userId, at: writer.at, today: localDate(now) });
-    await checkReferences(writer, waybill, REFERENCES);
+    await checkReferences(writer, waybill);
     const holder = waybill.number && (await holderOf(writer, orgId, waybill.number));
     if (holder && holder !== id) throw new Refused(NUMBER_USED);
     return storeWaybill(writer, stored, waybill, authorOf(request));

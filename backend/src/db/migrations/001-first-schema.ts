@@ -12,7 +12,8 @@ const BY_ENGINE = {
     searchIndex: `
       create virtual table waybill_search using fts5 (
         tokens, content = '', contentless_delete = 1, detail = none, tokenize = 'ascii'
-      )`,
+      );
+      create table search_backlog (seq integer primary key, branch_id text not null)`,
   },
   postgres: {
     // Compared byte by byte, as SQLite and JavaScript do, whatever the database's locale.

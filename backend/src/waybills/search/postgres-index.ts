@@ -1,21 +1,24 @@
 import { sql } from 'kysely';
 
 import { prepared, type Slots } from '../../db';
+import { waybillTokens } from './tokens';
 import type { SearchIndex, WaybillSelect } from './types';
 
 /** How many of the newest rows are read, for each one wanted, before the index is asked. */
 const ROWS_READ_PER_MATCH = 10;
+
+const putTokens = prepared((db, { seq, tokens }: Slots<{ seq: number; tokens: number[] }>) => ({
+  compile: () =>
+    sql`insert into waybill_search values (${seq}, ${tokens})
+          on conflict (seq) do update set tokens = excluded.tokens`.compile(db),
+}));
 
 /**
  * GIN finds every match before any can be sorted, which is quick for a rare term and slow for a common one. A common
  * one fills its page from the newest rows, so those are tried first.
  */
 export const postgresIndex: SearchIndex = {
-  put: prepared((db, { seq, tokens }: Slots<{ seq: number; tokens: number[] }>) => ({
-    compile: () =>
-      sql`insert into waybill_search values (${seq}, ${tokens})
-          on conflict (seq) do update set tokens = excluded.tokens`.compile(db),
-  })),
+  put: (writer, row) => putTokens(writer, { seq: row.seq, tokens: waybillTokens(row) }),
 
   async find({ sql: db }, { branchId, matching, tokens, before, limit }) {
     const pageOf = (rows: WaybillSelect): WaybillSelect => matching(rows).orderBy('seq', 'desc').limit(limit);

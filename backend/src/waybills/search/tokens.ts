@@ -1,4 +1,6 @@
-import { waybillSearchKeys, type SearchTerms, type Waybill, type WaybillStatus } from '@waybills/domain';
+import type { SearchTerms, WaybillStatus } from '@waybills/domain';
+
+import type { Indexed } from './types';
 
 /**
  * The piece that starts at each position of a text: as little as is rare enough to be worth looking up. That is one
@@ -22,9 +24,8 @@ function tokensOf(branchId: string, text: string, status: WaybillStatus | undefi
   return [...tokens];
 }
 
-export function waybillTokens(waybill: Waybill): number[] {
-  const { text, digits } = waybillSearchKeys(waybill);
-  return tokensOf(waybill.branchId, `${text}\n${digits}`, waybill.status);
+export function waybillTokens({ branchId, searchText, searchDigits, status }: Indexed): number[] {
+  return tokensOf(branchId, `${searchText}\n${searchDigits}`, status);
 }
 
 /** A match holds every token of at least one of these lists. Null when the terms are too short to look up. */

@@ -1,9 +1,11 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { Reader, Tables } from '../../db';
+import type { Reader, Tables, WaybillRow } from '../../db';
 
 export type Listed = { seq: number; document: string };
 export type WaybillSelect = SelectQueryBuilder<Tables, 'waybills', Listed>;
+
+export type Indexed = Pick<WaybillRow, 'seq' | 'branchId' | 'status' | 'searchText' | 'searchDigits'>;
 
 export type Search = {
   branchId: string;
@@ -15,7 +17,7 @@ export type Search = {
 };
 
 export type SearchIndex = {
-  put(writer: Reader, entry: { seq: number; tokens: number[] }): Promise<unknown>;
+  put(writer: Reader, row: Indexed): Promise<unknown>;
   /** The newest matches that are older than `before`. */
   find(reader: Reader, search: Search): Promise<Listed[]>;
 };
