@@ -15,6 +15,7 @@ import {
 export const IN_MEMORY = ':memory:';
 
 const KEPT_STATEMENTS = 200;
+const CACHE_KILOBYTES = 40_000;
 const BEGIN = CompiledQuery.raw('begin immediate');
 
 /** Takes the write lock at the start, so that what a transaction reads stays true until it commits. */
@@ -57,6 +58,7 @@ export function sqliteDialect(file: string): Dialect {
   const connection = new Sqlite(file, { timeout: 30_000 });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
+  connection.pragma(`cache_size = -${CACHE_KILOBYTES}`);
   // Saves rewrite the same index pages again and again, and a checkpoint copies each only once.
   connection.pragma('wal_autocheckpoint = 8000');
 

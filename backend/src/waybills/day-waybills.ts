@@ -3,7 +3,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Reader } from '../db';
 import type { Day } from './day-summary';
-import { newestPage, selectWaybills } from './list';
+import { newestPage, selectWaybills, within } from './list';
 import { IS_COUNTED } from './rows';
 import type { Listed } from './search';
 
@@ -35,5 +35,6 @@ const FILTERS: Record<DayFigure, Filter> = {
 /** The waybills behind one figure of a day's summary. */
 export function dayWaybills(db: Reader, day: Day, query: DayWaybillsQuery): Promise<Page<Listed>> {
   const ofDay = selectWaybills(db).where((where) => where.and(day));
-  return newestPage(ofDay.where(FILTERS[query.figure](query.key ?? '')), query);
+  const inFigure = ofDay.where(FILTERS[query.figure](query.key ?? ''));
+  return newestPage(query, (span) => within(inFigure, span).execute());
 }

@@ -1,44 +1,45 @@
-import { searchTerms, type Page, type SearchTerms, type WaybillQuery } from '@waybills/domain';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { searchTerms, type Page, type WaybillQuery } from '@waybills/domain';
 import * as z from 'zod';
 
-import type { Engine, Reader } from '../db';
+import { prepared, type Reader, type Slots } from '../db';
 import { changedAfter, changePosition } from '../http/changes';
 import { pageOf, readCursor, type Paging } from '../http/paging';
-import { SEARCH_INDEX, wantedTokens, type Listed, type WaybillSelect } from './search';
+import { matching, SEARCH_INDEX, wantedTokens, type Listed, type WaybillSelect } from './search';
 
-const POSITION_OF = { sqlite: sql`instr`, postgres: sql`strpos` };
+/** At most `limit` rows, from the newest that is older than `before`. */
+type Span = { before: number; limit: number };
+
 const seqSchema = z.int();
 
-/** The domain's `matchesSearch`, in SQL. */
-function matches(engine: Engine, { text, digits }: SearchTerms): Expression<SqlBool> {
-  const inText = sql<SqlBool>`${POSITION_OF[engine]}(search_text, ${text}) > 0`;
-  return digits === null ? inText : sql`(${inText} or ${POSITION_OF[engine]}(search_digits, ${digits}) > 0)`;
-}
+export const selectWaybills = (db: Pick<Reader, 'sql'>): WaybillSelect =>
+  db.sql.selectFrom('waybills').select(['seq', 'document']);
 
-export const selectWaybills = (db: Reader): WaybillSelect => db.sql.selectFrom('waybills').select(['seq', 'document']);
+export const within = (rows: WaybillSelect, { before, limit }: Span | Slots<Span>): WaybillSelect =>
+  rows.where('seq', '<', before).orderBy('seq', 'desc').limit(limit);
 
-const beforeOf = ({ cursor }: Paging): number => readCursor(cursor, seqSchema) ?? Number.MAX_SAFE_INTEGER;
+const selectNewest = prepared((sql, span: Slots<Span & { branchId: string }>) =>
+  within(selectWaybills({ sql }).where('branchId', '=', span.branchId), span),
+);
 
-export function newestPage(rows: WaybillSelect, paging: Paging): Promise<Page<Listed>> {
-  const rest = rows.where('seq', '<', beforeOf(paging)).orderBy('seq', 'desc');
+export function newestPage(paging: Paging, fetch: (span: Span) => Promise<Listed[]>): Promise<Page<Listed>> {
+  const before = readCursor(paging.cursor, seqSchema) ?? Number.MAX_SAFE_INTEGER;
   return pageOf(
     paging,
-    (limit) => rest.limit(limit).execute(),
+    (limit) => fetch({ before, limit }),
     ({ seq }) => seq,
   );
 }
 
 export function listWaybills(db: Reader, query: WaybillQuery): Promise<Page<Listed>> {
-  const { branchId, status, q, updatedSince } = query;
-  const terms = q ? searchTerms(q) : null;
-  const matching = (rows: WaybillSelect): WaybillSelect => {
-    const inScope = rows.where((where) => where.and(status ? { branchId, status } : { branchId }));
-    return terms ? inScope.where(matches(db.engine, terms)) : inScope;
+  const { branchId, status = null, q, updatedSince } = query;
+  const filter = q ? { branchId, status, ...searchTerms(q) } : null;
+  const filtered = (): WaybillSelect => {
+    const inScope = selectWaybills(db).where((where) => where.and(status ? { branchId, status } : { branchId }));
+    return filter ? inScope.where(matching(db.engine, filter)) : inScope;
   };
 
   if (updatedSince) {
-    const changed = matching(selectWaybills(db))
+    const changed = filtered()
       .select(['updatedAt', 'id'])
       .where(changedAfter(query))
       .orderBy('updatedAt')
@@ -46,12 +47,9 @@ export function listWaybills(db: Reader, query: WaybillQuery): Promise<Page<List
     return pageOf(query, (limit) => changed.limit(limit).execute(), changePosition);
   }
 
-  const tokens = terms && wantedTokens(branchId, terms, status);
-  if (!tokens) return newestPage(matching(selectWaybills(db)), query);
-  const search = { branchId, matching, tokens, before: beforeOf(query) };
-  return pageOf(
-    query,
-    (limit) => SEARCH_INDEX[db.engine].find(db, { ...search, limit }),
-    ({ seq }) => seq,
-  );
+  const tokens = filter && wantedTokens(filter);
+  return newestPage(query, (span) => {
+    if (tokens) return SEARCH_INDEX[db.engine].find(db, { ...filter, tokens, ...span });
+    return filter || status ? within(filtered(), span).execute() : selectNewest(db, { branchId, ...span });
+  });
 }

@@ -131,7 +131,11 @@ const schema = ({ text, bigint, clustered, searchIndex }: (typeof BY_ENGINE)[Eng
   create unique index waybills_by_number on waybills (org_id, number_key);
   create index waybills_by_branch on waybills (branch_id, seq);
   create index waybills_by_status on waybills (branch_id, status, seq);
-  create index waybills_by_day on waybills (branch_id, day, seq);
+  -- Holds all that the day summary reads, because a day's rows lie scattered among those of other branches.
+  create index waybills_by_day on waybills (
+    branch_id, day, seq, status, submitted_by, settlement_method,
+    total_cents, split_prepaid_cents, split_collect_cents, cod_cents
+  );
   create index waybills_by_consignor on waybills (branch_id, consignor_key, seq);
   create index waybills_by_branch_change on waybills (branch_id, updated_at, id);
   create index waybills_by_change on waybills (org_id, updated_at, id);
@@ -143,7 +147,7 @@ const schema = ({ text, bigint, clustered, searchIndex }: (typeof BY_ENGINE)[Eng
     counterparty ${text},
     amount_cents ${bigint} not null
   );
-  create index ledger_sums_by_waybill on ledger_sums (waybill_seq);
+  create index ledger_sums_by_waybill on ledger_sums (waybill_seq, direction, counterparty, amount_cents);
   create table history (
     waybill_seq ${bigint} not null,
     at ${text} not null,

@@ -5,5 +5,6 @@ import type { SearchIndex } from './types';
 
 export const SEARCH_INDEX: Record<Engine, SearchIndex> = { sqlite: sqliteIndex, postgres: postgresIndex };
 
+export * from './matching';
 export * from './tokens';
 export type * from './types';

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { prepared, type Slots } from '../../db';
+import { matching } from './matching';
 import { waybillTokens } from './tokens';
 import type { SearchIndex, WaybillSelect } from './types';
 
@@ -20,8 +21,10 @@ const putTokens = prepared((db, { seq, tokens }: Slots<{ seq: number; tokens: nu
 export const postgresIndex: SearchIndex = {
   put: (writer, row) => putTokens(writer, { seq: row.seq, tokens: waybillTokens(row) }),
 
-  async find({ sql: db }, { branchId, matching, tokens, before, limit }) {
-    const pageOf = (rows: WaybillSelect): WaybillSelect => matching(rows).orderBy('seq', 'desc').limit(limit);
+  async find({ sql: db }, search) {
+    const { branchId, tokens, before, limit } = search;
+    const pageOf = (rows: WaybillSelect): WaybillSelect =>
+      rows.where(matching('postgres', search)).orderBy('seq', 'desc').limit(limit);
     const newest = db
       .selectFrom('waybills')
       .selectAll()

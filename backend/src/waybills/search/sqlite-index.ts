@@ -1,8 +1,9 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { prepared, slotsOf, type Reader, type Slots } from '../../db';
+import { matching } from './matching';
 import { waybillTokens } from './tokens';
-import type { Indexed, SearchIndex, WaybillSelect } from './types';
+import type { Indexed, Listed, Search, SearchIndex } from './types';
 
 const LONGEST_BACKLOG = 250;
 
@@ -15,6 +16,24 @@ const addToBacklog = prepared((db, row: Slots<Indexed>) =>
 const selectBacklogLength = prepared((db) =>
   db.selectFrom('searchBacklog').select(({ fn }) => fn.countAll<number>().as('length')),
 );
+
+const selectMatches = prepared<Search & { expression: string }, Listed>((db, search) => {
+  const { branchId, expression, before, limit } = search;
+  // A cross join fixes the order of the loops: the candidates first, then each one's row by its key.
+  const matchesAmong = (candidates: RawBuilder<unknown>): RawBuilder<unknown> => sql`select seq from (
+    select seq from (${candidates}) cross join waybills
+    where seq = found and found < cast(${before} as integer) and ${matching('sqlite', search)}
+    order by found desc limit ${limit}
+  )`;
+  const indexed = sql`select rowid as found from waybill_search where waybill_search match ${expression}`;
+  const waiting = sql`select seq as found from search_backlog where branch_id = ${branchId}`;
+  return db
+    .selectFrom('waybills')
+    .select(['seq', 'document'])
+    .where(sql<boolean>`seq in (${matchesAmong(indexed)} union all ${matchesAmong(waiting)})`)
+    .orderBy('seq', 'desc')
+    .limit(limit);
+});
 
 async function indexBacklog({ sql: db }: Reader): Promise<void> {
   const rows = await db
@@ -41,31 +60,6 @@ export const sqliteIndex: SearchIndex = {
     if (backlog!.length >= LONGEST_BACKLOG) await indexBacklog(writer);
   },
 
-  find({ sql: db }, { branchId, matching, tokens, before, limit }) {
-    const expression = tokens.map((all) => `(${all.join(' ')})`).join(' OR ');
-    const candidates = sql`(
-      select rowid as found from waybill_search where waybill_search match ${expression} and rowid < cast(${before} as integer)
-    )`;
-    const waiting = sql`(select seq as found from search_backlog where branch_id = ${branchId} and seq < ${before})`;
-    // A cross join fixes the order of the loops: the candidates first, then each one's row by its key.
-    const matchesAmong = (source: typeof candidates): WaybillSelect =>
-      matching(
-        db
-          .selectFrom(source.as('candidates'))
-          .crossJoin('waybills')
-          .select(['seq', 'document'])
-          .where('seq', '=', sql<number>`found`)
-          .orderBy(sql`found`, 'desc')
-          .limit(limit) as WaybillSelect,
-      );
-    return db
-      .selectFrom('waybills')
-      .select(['seq', 'document'])
-      .where(
-        sql<boolean>`seq in (select seq from ${matchesAmong(candidates)} union select seq from ${matchesAmong(waiting)})`,
-      )
-      .orderBy('seq', 'desc')
-      .limit(limit)
-      .execute();
-  },
+  find: (reader, search) =>
+    selectMatches(reader, { ...search, expression: search.tokens.map((all) => `(${all.join(' ')})`).join(' OR ') }),
 };

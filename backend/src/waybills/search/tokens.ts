@@ -1,12 +1,18 @@
-import type { SearchTerms, WaybillStatus } from '@waybills/domain';
+import type { WaybillStatus } from '@waybills/domain';
 
-import type { Indexed } from './types';
+import type { Filter, Indexed } from './types';
 
 /**
  * The piece that starts at each position of a text: as little as is rare enough to be worth looking up. That is one
  * Chinese character, two letters or three digits. Whatever holds a text also holds all of its pieces.
  */
-const PIECES = /(?=([^\0-\x7f]|[a-z]{2}|[ -~]{3}))/gu;
+const PIECE = /[^\0-\x7f]|[a-z]{2}|[ -~]{3}/gu;
+const EVERY_PIECE = new RegExp(`(?=(${PIECE.source}))`, 'gu');
+
+const piecesOf = (text: string): string[] => Array.from(text.matchAll(EVERY_PIECE), (match) => match[1]!);
+
+/** Each token costs a look-up, so a search asks only for enough pieces to cover its text once. */
+const coverOf = (text: string): string[] => [...(text.match(PIECE) ?? []), ...piecesOf(text).slice(-1)];
 
 /** FNV-1a. A collision costs only a look at a row that does not match. It is stored, so it must never change. */
 function hashOf(text: string, seed = 0x811c9dc5): number {
@@ -16,21 +22,17 @@ function hashOf(text: string, seed = 0x811c9dc5): number {
 }
 
 /** Each branch has tokens of its own, so a search costs the same however many other branches there are. */
-function tokensOf(branchId: string, text: string, status: WaybillStatus | undefined): number[] {
+function tokensOf(branchId: string, pieces: string[], status: WaybillStatus | null): number[] {
   const branch = hashOf(branchId);
-  const tokens = new Set<number>();
-  for (const [, piece] of text.matchAll(PIECES)) tokens.add(hashOf(piece!, branch) >>> 1);
-  if (status && tokens.size > 0) tokens.add(hashOf(status, branch) >>> 1);
-  return [...tokens];
+  return [...new Set((status ? [...pieces, status] : pieces).map((piece) => hashOf(piece, branch) >>> 1))];
 }
 
 export function waybillTokens({ branchId, searchText, searchDigits, status }: Indexed): number[] {
-  return tokensOf(branchId, `${searchText}\n${searchDigits}`, status);
+  return tokensOf(branchId, piecesOf(`${searchText}\n${searchDigits}`), status);
 }
 
 /** A match holds every token of at least one of these lists. Null when the terms are too short to look up. */
-export function wantedTokens(branchId: string, terms: SearchTerms, status?: WaybillStatus): number[][] | null {
-  const texts = new Set([terms.text, terms.digits ?? terms.text]);
-  const lists = [...texts].map((text) => tokensOf(branchId, text, status));
-  return lists.every((tokens) => tokens.length > 0) ? lists : null;
+export function wantedTokens({ branchId, status, text, digits }: Filter): number[][] | null {
+  const covers = [...new Set([text, digits ?? text])].map(coverOf);
+  return covers.every((cover) => cover.length > 0) ? covers.map((cover) => tokensOf(branchId, cover, status)) : null;
 }

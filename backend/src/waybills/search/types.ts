@@ -1,3 +1,4 @@
+import type { SearchTerms, WaybillStatus } from '@waybills/domain';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { Reader, Tables, WaybillRow } from '../../db';
@@ -7,14 +8,8 @@ export type WaybillSelect = SelectQueryBuilder<Tables, 'waybills', Listed>;
 
 export type Indexed = Pick<WaybillRow, 'seq' | 'branchId' | 'status' | 'searchText' | 'searchDigits'>;
 
-export type Search = {
-  branchId: string;
-  /** Narrows a query to the true matches. The index only says where to look. */
-  matching: (query: WaybillSelect) => WaybillSelect;
-  tokens: number[][];
-  before: number;
-  limit: number;
-};
+export type Filter = SearchTerms & { branchId: string; status: WaybillStatus | null };
+export type Search = Filter & { tokens: number[][]; before: number; limit: number };
 
 export type SearchIndex = {
   put(writer: Reader, row: Indexed): Promise<unknown>;
