@@ -1,3 +1,4 @@
+export * from './age';
 export * from './changes';
 export * from './charges';
 export * from './dates';

@@ -1,3 +1,8 @@
+let onBackWhileGuarded: ((event: PopStateEvent) => unknown) | null = null;
+
+// A window calls its listeners in the order they were added, so this module is loaded before the router.
+addEventListener('popstate', (event) => onBackWhileGuarded?.(event));
+
 export function guardPageExit(ask: () => Promise<boolean>): () => void {
   const watching = new AbortController();
   const options = { capture: true, signal: watching.signal };
@@ -13,6 +18,6 @@ export function guardPageExit(ask: () => Promise<boolean>): () => void {
   }
 
   addEventListener('beforeunload', (event) => event.preventDefault(), options);
-  addEventListener('popstate', onBack, options);
+  onBackWhileGuarded = (event) => watching.signal.aborted || onBack(event);
   return () => watching.abort();
 }

@@ -8,7 +8,11 @@ import type { OnScanned } from './read-scan';
 
 type Loaded = typeof import('./scanner');
 
-const loadScanner = (): Promise<Loaded | null> => loadPart('the scanner', import('./scanner'));
+async function loadScanner(): Promise<Loaded> {
+  const loaded = await import('./scanner');
+  await loaded.prepareDecoder();
+  return loaded;
+}
 
 type Props = { label: string; onScanned: OnScanned; testID?: string };
 
@@ -18,7 +22,7 @@ export function ScanButton({ label, onScanned, testID }: Props): ReactElement {
 
   async function start(): Promise<void> {
     Keyboard.dismiss();
-    setOpen(await loadScanner());
+    setOpen(await loadPart('the scanner', loadScanner()));
   }
 
   return (

@@ -10,6 +10,8 @@ import { ManualEntry, type WhyTyping } from './manual-entry';
 import type { OnScanned } from './read-scan';
 import { Viewfinder } from './viewfinder';
 
+export { prepareDecoder } from '@/src/platform/camera';
+
 type Props = { title: string; onScanned: OnScanned; onClose(): void };
 
 /** Covers the screen for as long as it is mounted, and gives one text: scanned, or failing that typed. */

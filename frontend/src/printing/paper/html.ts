@@ -3,10 +3,13 @@ export type Html = { readonly markup: string };
 
 type Value = Html | string | number | false | null | readonly Value[];
 
+const SIGNS = /[&<>"']/g;
+const entityOf = (sign: string): string => `&#${sign.charCodeAt(0)};`;
+
 function markupOf(value: Value): string {
   if (value === null || value === false) return '';
-  if (typeof value !== 'object') return String(value).replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
-  return 'markup' in value ? value.markup : value.map(markupOf).join('');
+  if (typeof value !== 'object') return String(value).replace(SIGNS, entityOf);
+  return 'markup' in value ? value.markup : value.reduce<string>((markup, part) => markup + markupOf(part), '');
 }
 
 /** A template tag that escapes every text put into it. */

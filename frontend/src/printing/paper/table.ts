@@ -6,6 +6,9 @@ import { textHeight } from './text-height';
 /** Columns of the kind `grow` share what the others leave, and wrap. */
 const FIXED_WIDTHS = { index: 38, kind: 112, figure: 112, grow: 0 } as const;
 
+/** A row's padding and rule. */
+const ROW_FRAME = 5;
+
 export type Column = { title: string; kind: keyof typeof FIXED_WIDTHS };
 type Cells = readonly (string | null)[];
 
@@ -14,15 +17,15 @@ export function tableBlocks(columns: readonly Column[], rows: readonly Cells[], 
   const spare = columns.reduce((width, { kind }) => width - FIXED_WIDTHS[kind], PAGE.width - 2);
   const textWidth = spare / columns.filter(({ kind }) => kind === 'grow').length - 17;
 
-  const row = (cells: Cells, look: string, heading?: Block): Block => ({
-    heading,
-    height:
-      5 +
-      Math.max(...columns.map(({ kind }, at) => (kind === 'grow' ? textHeight(cells[at]!, textWidth, TYPE.body) : 0))),
-    html: html`<div class="row ${look}">
-      ${columns.map(({ kind }, at) => html`<p class="${kind}">${cells[at]!}</p>`)}
-    </div>`,
-  });
+  function row(cells: Cells, look: string, heading?: Block): Block {
+    let height = 0;
+    const filled = columns.map(({ kind }, at) => {
+      const text = cells[at] ?? null;
+      if (kind === 'grow') height = Math.max(height, textHeight(text, textWidth, TYPE.body));
+      return html`<p class="${kind}">${text}</p>`;
+    });
+    return { heading, height: ROW_FRAME + height, html: html`<div class="row ${look}">${filled}</div>` };
+  }
 
   const titles = columns.map(({ title }) => title);
   const heading = { ...row(titles, 'head caption'), height: 30 };

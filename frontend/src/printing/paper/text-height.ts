@@ -1,11 +1,14 @@
 /** A font's size and line height, in CSS pixels. */
 export type Type = { size: number; line: number };
 
-/** No narrower than in any system sans-serif, bold included. */
-function ems(letter: string): number {
-  if (letter > '\u036f' || 'MWmw@%ÆæŒœ'.includes(letter)) return letter.length > 1 ? 1.3 : 1.02;
-  return letter === letter.toLowerCase() ? 0.62 : 0.8;
-}
+/** Each Latin letter's width in ems, no narrower than in any system sans-serif, bold included. */
+const LATIN_WIDTHS = Array.from({ length: 256 }, (_, code) => {
+  const letter = String.fromCharCode(code);
+  return 'MWmw@%&Ææ'.includes(letter) ? 1.02 : letter === letter.toLowerCase() ? 0.62 : 0.8;
+});
+
+/** Any other is taken to be as wide as a Chinese character. */
+const OTHER_WIDTH = 1.02;
 
 /** The most that a text can be high when wrapped to a width. The print view cannot be asked, so this errs high. */
 export function textHeight(text: string | null, width: number, { size, line }: Type): number {
@@ -14,7 +17,7 @@ export function textHeight(text: string | null, width: number, { size, line }: T
   let used = 0;
   for (const word of (text ?? '').split(/[ \t\r\n]+/)) {
     let length = 0;
-    for (const letter of word) length += ems(letter);
+    for (let at = 0; at < word.length; at++) length += LATIN_WIDTHS[word.charCodeAt(at)] ?? OTHER_WIDTH;
     if (used > 0 && used + length > room) {
       lines += 1;
       used = 0;

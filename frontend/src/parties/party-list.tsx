@@ -1,0 +1,80 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { partyIds } from '@/constants/test-ids/parties';
+import { FLOATING_CLEARANCE } from '@/src/components/floating-button';
+import { EmptyState, ErrorState, LoadingState } from '@/src/components/states';
+import { useAppSelector, useWorkspace } from '@/src/hooks/workspace';
+import type { PartyView } from '@/src/store/party-view';
+import { filterParties, selectParties, selectPartyShelf, type PartyFilter } from '@/src/store/select-parties';
+import { space } from '@/src/theme';
+
+import { PartyRow } from './party-row';
+import { useMayEditParties } from './use-may-edit';
+
+/** The list lays out every row that it is given, so a large address book is handed to it as it is scrolled. */
+const PAGE_ROWS = 50;
+
+const renderRow = ({ item }: { item: PartyView }): ReactElement => <PartyRow view={item} />;
+
+export function PartyList({ orgId, q, type }: PartyFilter & { orgId: string }): ReactElement {
+  const { syncNow } = useWorkspace();
+  const views = useAppSelector((state) => selectParties(state, orgId));
+  const [scrolled, setScrolled] = useState({ q, type, rows: PAGE_ROWS });
+  const rows = scrolled.q === q && scrolled.type === type ? scrolled.rows : PAGE_ROWS;
+  const found = filterParties(views, { q, type }, rows);
+  const [pulled, setPulled] = useState(false);
+
+  const list = useRef<FlashListRef<PartyView>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [q, type]);
+
+  return (
+    <FlashList
+      ref={list}
+      testID={partyIds.list}
+      data={found}
+      renderItem={renderRow}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={<NoParties orgId={orgId} filtered={views.length > 0} />}
+      onEndReached={() => found.length === rows && setScrolled({ q, type, rows: rows + PAGE_ROWS })}
+      refreshing={pulled}
+      onRefresh={() => {
+        setPulled(true);
+        void syncNow().then(() => setPulled(false));
+      }}
+    />
+  );
+}
+
+function NoParties({ orgId, filtered }: { orgId: string; filtered: boolean }): ReactElement {
+  const { syncNow } = useWorkspace();
+  const loaded = useAppSelector((state) => selectPartyShelf(state, orgId).loadedAt !== null);
+  const load = useAppSelector((state) => state.loads[orgId]);
+  const mayEdit = useMayEditParties(orgId);
+
+  if (!loaded && load?.state === 'failed') {
+    return <ErrorState title="The parties are not on this device yet" message={load.message} onRetry={syncNow} />;
+  }
+  if (!loaded) return <LoadingState label="Loading parties…" />;
+  return filtered ? (
+    <EmptyState
+      icon="search"
+      title="No parties match"
+      hint="Try other words, or another type."
+      testID={partyIds.empty}
+    />
+  ) : (
+    <EmptyState
+      icon="people-outline"
+      title="No parties yet"
+      hint={mayEdit ? 'Tap + to add a consignor or consignee.' : 'A supervisor can add consignors and consignees.'}
+      testID={partyIds.empty}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: space.xs, paddingBottom: FLOATING_CLEARANCE } });
