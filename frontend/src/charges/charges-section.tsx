@@ -31,7 +31,11 @@ export function ChargesSection(): ReactElement {
         </Row>
         <UnitPrices />
         {!readOnly && <LastFreight />}
+      </Card>
+      <Card>
         <MethodChoice />
+      </Card>
+      <Card>
         <LedgerLines />
         <MoneyField
           path="codCents"

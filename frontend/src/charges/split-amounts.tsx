@@ -36,13 +36,13 @@ function Balance({ remainder }: { remainder: Remainder }): ReactElement {
   const miss = charges && splitProblem(charges);
   const rest = charges && splitRemainder(charges, 'splitCollectCents');
   return (
-    <Row style={styles.balance}>
+    <Row wrap style={styles.balance}>
       <Text
         variant="strong"
         color={miss ? 'amber' : 'green'}
         aria-live="polite"
         testID={chargeIds.splitBalance}
-        style={fill}
+        style={styles.words}
       >
         {charges && !saidAtField && (miss ?? 'Both parts add up to the total')}
       </Text>
@@ -59,4 +59,7 @@ function Balance({ remainder }: { remainder: Remainder }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ balance: { minHeight: size.touch, alignItems: 'center' } });
+const styles = StyleSheet.create({
+  balance: { minHeight: size.touch, alignItems: 'center' },
+  words: { flexGrow: 1, flexBasis: 150 },
+});

@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { chargeIds } from '@/constants/test-ids/charges';
-import { fill, Row } from '@/src/components/row';
+import { Row } from '@/src/components/row';
 import { Text } from '@/src/components/text';
 import type { ColorName } from '@/src/theme';
 
@@ -33,7 +33,7 @@ function advice(charges: Charges | null, closed: boolean): { words: string; colo
   const shortfall = splitShortfall(charges);
   if (shortfall !== 0) {
     return {
-      words: `${formatMoney(Math.abs(shortfall))} ${shortfall > 0 ? 'unassigned' : 'too much'}`,
+      words: `${formatMoney(Math.abs(shortfall))} ${shortfall > 0 ? 'short' : 'over'}`,
       color: 'amber',
     };
   }
@@ -48,18 +48,21 @@ export function TotalLine(): ReactElement {
   const charges = useCharges();
   const { words, color } = advice(charges, useChargesReadOnly());
   return (
-    <Row style={styles.line}>
+    <Row wrap style={styles.line}>
       <Text variant="label" color="secondary">
         Total
       </Text>
       <Text variant="amount" color={color === 'red' ? 'red' : 'text'} testID={chargeIds.total}>
         {charges ? formatMoney(totalCents(charges)) : '—'}
       </Text>
-      <Text variant="figure" color={color} testID={chargeIds.takeNow} style={[fill, styles.advice]}>
+      <Text variant="figure" color={color} testID={chargeIds.takeNow} style={styles.advice}>
         {words}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ line: { alignItems: 'center' }, advice: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  line: { alignItems: 'center', rowGap: 0 },
+  advice: { flexGrow: 1, textAlign: 'right' },
+});

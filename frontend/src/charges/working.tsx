@@ -50,7 +50,13 @@ export function Working(): ReactElement {
         </Row>
         {problem && <FieldError testID={chargeIds.totalError}>{problem}</FieldError>}
         {DUE_FIELDS.map((due) => (
-          <Fact key={due} label={DUE_WORDS[due]} value={money(dues?.[due])} color="green" testID={chargeIds.due(due)} />
+          <Fact
+            key={due}
+            label={DUE_WORDS[due]}
+            value={signed(dues?.[due], 'receivable')}
+            color="green"
+            testID={chargeIds.due(due)}
+          />
         ))}
         {dues && charges && charges.codCents > 0 && (
           <View style={styles.driver}>

@@ -39,7 +39,7 @@ export function SummaryScreen(): ReactElement {
       <View style={column}>
         <Header
           title="Day summary"
-          subtitle={`${branch.code} · ${branch.name}`}
+          subtitle={`${branch.name} · ${branch.code}`}
           onBack={() => (router.canGoBack() ? router.back() : router.replace('/'))}
           backTestID={summaryIds.back}
         >

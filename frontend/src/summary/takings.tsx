@@ -1,4 +1,4 @@
-import { DUE_WORDS, formatMoney, type Cents, type DayFigure } from '@waybills/domain';
+import { DUE_WORDS, formatMoney, signedMoney, type Cents, type DayFigure } from '@waybills/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +15,7 @@ export function Takings({ summary, onOpen }: PartProps): ReactElement {
   const tile = (figure: DayFigure, title: string, cents: Cents, note: string, tone?: Tone): ReactElement => (
     <Tile
       caption={title}
-      value={formatMoney(cents)}
+      value={tone === 'green' ? signedMoney(cents, 'receivable') : formatMoney(cents)}
       note={note}
       tone={tone}
       onPress={() => onOpen({ figure, title })}
@@ -33,5 +33,4 @@ export function Takings({ summary, onOpen }: PartProps): ReactElement {
   );
 }
 
-// Two to a line; a figure too long for half of it takes the whole.
-const styles = StyleSheet.create({ tile: { minWidth: '45%' } });
+const styles = StyleSheet.create({ tile: { flexBasis: '45%' } });
