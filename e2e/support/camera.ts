@@ -41,6 +41,7 @@ type Camera = {
 /** Tests in a browser whose camera is allowed and shows generated labels. */
 export const test = base.extend<Camera, { cameraFile: string }>({
   cameraFile: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const folder = mkdtempSync(join(tmpdir(), 'waybills-camera-'));
       await provide(join(folder, 'camera.y4m'));

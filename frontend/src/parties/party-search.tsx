@@ -1,5 +1,5 @@
 import { PARTY_TYPES, type PartyType } from '@waybills/domain';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { partyIds } from '@/constants/test-ids/parties';
@@ -18,6 +18,8 @@ const FILTERS: Choice<PartyType | null>[] = [
 export function PartySearch({ orgId }: { orgId: string }): ReactElement {
   const [q, setQ] = useState('');
   const [type, setType] = useState<PartyType | null>(null);
+  // The typed letter is painted first, and the rows follow.
+  const listedQ = useDeferredValue(q);
   return (
     <>
       <SearchBar
@@ -28,7 +30,7 @@ export function PartySearch({ orgId }: { orgId: string }): ReactElement {
         style={styles.search}
       />
       <FilterChips label="Type of party" options={FILTERS} value={type} onChange={setType} />
-      <PartyList orgId={orgId} q={q} type={type} />
+      <PartyList orgId={orgId} q={listedQ} type={type} />
     </>
   );
 }
