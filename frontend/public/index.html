@@ -33,6 +33,10 @@
         outline: 2px solid #fff;
         outline-offset: -2px;
       }
+      /* A text field's box shows its focus. */
+      :is(input:not([type='date']), textarea):focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -44,7 +44,7 @@ export function EditorPage({ view, waybill, host, previousId }: Props): ReactEle
         <Header
           title={waybill ? (waybill.number ?? 'Waybill') : 'New waybill'}
           subtitle={`${branch.name} · ${branch.code}`}
-          onBack={host.embedded ? undefined : host.onClosed}
+          onBack={actions.close}
           backTestID={editorIds.back}
         >
           <IconButton

@@ -10,12 +10,14 @@ import { fill, Row } from '@/src/components/row';
 import { useSlot } from '@/src/components/slot';
 import { TextField } from '@/src/components/text-field';
 import { useWorkspace } from '@/src/hooks/workspace';
+import { useFocusReturn } from '@/src/platform/use-focus-return';
 
 import { useEditing } from './editing/editing';
 
 export function VoidDialog({ waybill, onClose }: { waybill: Waybill; onClose(): void }): ReactElement {
   const { waybills } = useWorkspace();
   const { keeper, busy, run } = useEditing();
+  useFocusReturn();
   const dirty = useSlot(keeper.dirty);
   const voiding = useSlot(busy) === 'void';
   const { control, handleSubmit, setError } = useForm({

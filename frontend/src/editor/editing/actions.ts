@@ -20,6 +20,7 @@ export type Actions = {
   /** Unsaved edits are saved first, where they can be. */
   print(readOnly: boolean): void;
   repeat(): void;
+  close(): void;
   /** Drops the unsaved edits and whatever the server refused. */
   discardChanges(): void;
   deleteDraft(waybill: Waybill): void;
@@ -66,6 +67,7 @@ export function actionsOf({ waybills, queue, store }: Workspace, editing: Editin
         if (!mustSave || (await saver.save('draft'))) openPrintSheet(opening.id);
       }),
 
+    close: async () => (await mayLeave()) && host.onClosed(),
     repeat: async () => (await mayLeave()) && openNew({ repeat: opening.id }),
 
     discardChanges: () =>

@@ -1,7 +1,6 @@
 import { createContext, use } from 'react';
 
 import { createSlot, type Slot } from '@/src/components/slot';
-import { dismissToast } from '@/src/components/toast';
 import type { Workspace } from '@/src/sync/workspace';
 
 import { createFieldMap, type FieldMap } from '../form/field-map';
@@ -39,7 +38,6 @@ export function createEditing(workspace: Workspace, form: Form, opening: Opening
     saver: createSaver(workspace, { form, fields, keeper, numbering, opening }),
     run(task, work) {
       if (busy.get()) return;
-      dismissToast();
       busy.set(task);
       void work().finally(() => busy.set(null));
     },

@@ -32,7 +32,7 @@ function explain(attention: Attention, cities: ReadonlyMap<string, City>): { tit
     const paper = paperMustBeReplaced ? ' The printed copies show that number, so the paper must be replaced.' : '';
     return {
       title: server?.status === 'submitted' ? `It keeps the number ${server.number}` : 'Kept as a draft',
-      message: `Another waybill has ${mine.number}. Type, scan or make a new number.${paper}`,
+      message: `Another waybill has ${mine.number}. Give this one a new number.${paper}`,
     };
   }
   const message = refusal.fields ? Object.values(refusal.fields).join('\n') : refusal.message;

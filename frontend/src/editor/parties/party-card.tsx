@@ -28,7 +28,7 @@ export function PartyCard({ type, filler }: { type: PartyType; filler: PartyFill
   function create(typed: string): void {
     const field = looksLikePhone(typed) ? 'Phone' : 'Name';
     if (typed) filler.takeNew(type, field, typed);
-    requestAnimationFrame(() => fields.focus(typed && field === 'Name' ? `${type}Phone` : `${type}Name`));
+    fields.focus(typed && field === 'Name' ? `${type}Phone` : `${type}Name`);
   }
 
   return (

@@ -1,10 +1,12 @@
 import type { PartyType } from '@waybills/domain';
+import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 
 import { pickerIds } from '@/constants/test-ids/editor';
 import { Button } from '@/src/components/button';
 import { useAppSelector } from '@/src/hooks/workspace';
 import { selectCitiesById } from '@/src/store/select-directory';
+import { selectPartyShelf } from '@/src/store/select-parties';
 
 import { useEditor } from '../form/editor-context';
 import { describeParty, findParties, selectKnownParties, type KnownParty } from '../parties/known-parties';
@@ -16,10 +18,22 @@ export function PartyPicker({ type, onPick, onCreate, onClose }: Props): ReactEl
   const { branch } = useEditor();
   const known = useAppSelector((state) => selectKnownParties(state, branch, type));
   const cities = useAppSelector(selectCitiesById);
+  const loadedAt = useAppSelector((state) => selectPartyShelf(state, branch.orgId).loadedAt);
+
+  /** What follows moves the focus, which the sheet holds until it is gone. */
+  function closeAnd(then: () => void): void {
+    onClose();
+    requestAnimationFrame(then);
+  }
 
   return (
     <PickerSheet
       title={`Choose a ${type}`}
+      subtitle={
+        loadedAt
+          ? `Address book as of ${dayjs(loadedAt).format('D MMM, HH:mm')}`
+          : 'The address book has not been loaded yet'
+      }
       searchLabel="Search by name or phone"
       find={(typed) => findParties(known, typed)}
       describe={(party) => ({ title: party.name, detail: describeParty(party, cities) })}
@@ -29,11 +43,11 @@ export function PartyPicker({ type, onPick, onCreate, onClose }: Props): ReactEl
           kind="washed"
           icon="add"
           label={typed ? `Create “${typed}”` : `Create a new ${type}`}
-          onPress={() => (onClose(), onCreate(typed))}
+          onPress={() => closeAnd(() => onCreate(typed))}
           testID={pickerIds.create}
         />
       )}
-      onPick={(party) => (onClose(), onPick(party))}
+      onPick={(party) => closeAnd(() => onPick(party))}
       onClose={onClose}
     />
   );

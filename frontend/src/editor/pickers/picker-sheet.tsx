@@ -12,6 +12,7 @@ import { EmptyState } from '@/src/components/states';
 import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
 import { KeyboardAvoidingView } from '@/src/platform/keyboard';
+import { useFocusReturn } from '@/src/platform/use-focus-return';
 import { colors, space } from '@/src/theme';
 
 type Props<Item> = {
@@ -33,6 +34,7 @@ export function PickerSheet<Item>(props: Props<Item>): ReactElement {
   const { title, subtitle, searchLabel, find, describe, emptyHint, creator, onPick, onClose } = props;
   const { bottom } = useSafeAreaInsets();
   const [typed, setTyped] = useState('');
+  useFocusReturn();
   const items = find(typed);
 
   return (

@@ -2,6 +2,7 @@ import { foldText } from '@waybills/domain';
 import { memo, type ReactElement } from 'react';
 
 import { cargoIds } from '@/constants/test-ids/editor';
+import { FieldError } from '@/src/components/field';
 import { LineCard } from '@/src/components/line-card';
 import { fill, Row } from '@/src/components/row';
 import { useWorkspace } from '@/src/hooks/workspace';
@@ -9,9 +10,16 @@ import { useWorkspace } from '@/src/hooks/workspace';
 import { useEditor } from '../form/editor-context';
 import { FormField } from '../form/form-field';
 import { SuggestingField } from '../form/suggesting-field';
+import { useProblem } from '../form/use-field';
 import { selectPastGoods } from '../past-waybills';
 
-const SUGGESTED = 5;
+const SUGGESTED = 3;
+
+const MEASURES = [
+  { field: 'packages', id: 'packages', label: 'Packages', inputMode: 'numeric' },
+  { field: 'weightKg', id: 'weight', label: 'Weight kg', inputMode: 'decimal' },
+  { field: 'volumeM3', id: 'volume', label: 'Volume m³', inputMode: 'decimal' },
+] as const;
 
 export const CargoLine = memo(function CargoLine({
   at,
@@ -42,31 +50,26 @@ export const CargoLine = memo(function CargoLine({
         testID={cargoIds.line('name', at)}
       />
       <Row>
-        <FormField
-          path={`cargoLines.${at}.packages`}
-          label="Packages"
-          inputMode="numeric"
-          selectTextOnFocus
-          testID={cargoIds.line('packages', at)}
-          style={fill}
-        />
-        <FormField
-          path={`cargoLines.${at}.weightKg`}
-          label="Weight kg"
-          inputMode="decimal"
-          selectTextOnFocus
-          testID={cargoIds.line('weight', at)}
-          style={fill}
-        />
-        <FormField
-          path={`cargoLines.${at}.volumeM3`}
-          label="Volume m³"
-          inputMode="decimal"
-          selectTextOnFocus
-          testID={cargoIds.line('volume', at)}
-          style={fill}
-        />
+        {MEASURES.map(({ field, id, label, inputMode }) => (
+          <FormField
+            key={id}
+            errorApart
+            path={`cargoLines.${at}.${field}`}
+            label={label}
+            inputMode={inputMode}
+            testID={cargoIds.line(id, at)}
+            style={fill}
+          />
+        ))}
       </Row>
+      {MEASURES.map(({ field, id }) => (
+        <Problem key={id} path={`cargoLines.${at}.${field}`} testID={`${cargoIds.line(id, at)}-error`} />
+      ))}
     </LineCard>
   );
 });
+
+function Problem({ path, testID }: { path: string; testID: string }): ReactElement | null {
+  const problem = useProblem(path);
+  return problem ? <FieldError testID={testID}>{problem}</FieldError> : null;
+}

@@ -31,7 +31,7 @@ export function NumberField(): ReactElement {
         testID={editorIds.number}
         scanTestID={editorIds.numberScan}
       />
-      {!readOnly && (
+      {!readOnly && opening.base?.status !== 'submitted' && (
         <Row style={styles.helpers}>
           <Button
             kind="washed"
@@ -42,17 +42,15 @@ export function NumberField(): ReactElement {
             onPress={numbering.fill}
             testID={editorIds.numberAuto}
           />
-          {opening.base?.status !== 'submitted' && (
-            <View style={styles.switch}>
-              <ToggleRow
-                kind="switch"
-                label="Number on Submit"
-                value={onSubmit}
-                onChange={(autoNumber) => setPreferences({ autoNumber })}
-                testID={editorIds.numberOnSubmit}
-              />
-            </View>
-          )}
+          <View style={styles.switch}>
+            <ToggleRow
+              kind="switch"
+              label="Number on Submit"
+              value={onSubmit}
+              onChange={(autoNumber) => setPreferences({ autoNumber })}
+              testID={editorIds.numberOnSubmit}
+            />
+          </View>
         </Row>
       )}
     </View>
