@@ -9,10 +9,18 @@ import type { Filter, Indexed } from './types';
 const PIECE = /[^\0-\x7f]|[a-z]{2}|[ -~]{3}/gu;
 const EVERY_PIECE = new RegExp(`(?=(${PIECE.source}))`, 'gu');
 
+/** For a search too short to hold a piece. One or two digits are in nearly every waybill, and need no index. */
+const NON_DIGIT = /[!-/:-~]/g;
+
 const piecesOf = (text: string): string[] => Array.from(text.matchAll(EVERY_PIECE), (match) => match[1]!);
 
+const charactersOf = (text: string): string[] => text.match(NON_DIGIT) ?? [];
+
 /** Each token costs a look-up, so a search asks only for enough pieces to cover its text once. */
-const coverOf = (text: string): string[] => [...(text.match(PIECE) ?? []), ...piecesOf(text).slice(-1)];
+function coverOf(text: string): string[] {
+  const pieces = text.match(PIECE);
+  return pieces ? [...pieces, ...piecesOf(text).slice(-1)] : charactersOf(text);
+}
 
 /** FNV-1a. A collision costs only a look at a row that does not match. It is stored, so it must never change. */
 function hashOf(text: string, seed = 0x811c9dc5): number {
@@ -28,7 +36,7 @@ function tokensOf(branchId: string, pieces: string[], status: WaybillStatus | nu
 }
 
 export function waybillTokens({ branchId, searchText, searchDigits, status }: Indexed): number[] {
-  return tokensOf(branchId, piecesOf(`${searchText}\n${searchDigits}`), status);
+  return tokensOf(branchId, [...piecesOf(`${searchText}\n${searchDigits}`), ...charactersOf(searchText)], status);
 }
 
 /** A match holds every token of at least one of these lists. Null when the terms are too short to look up. */
