@@ -65,8 +65,8 @@ export const userInputSchema = membershipInputSchema.extend({
 export type UserInput = z.infer<typeof userInputSchema>;
 
 /** `SH01, HZ01` or `SH01 HZ01`, as typed in an option or a cell. */
-export function splitCodes(text: string | undefined): string[] | undefined {
-  return text === undefined ? undefined : (plainText(text).match(/[^\s,;|/、]+/g) ?? []);
+export function splitCodes(text: string): string[] {
+  return plainText(text).match(/[^\s,;|/、]+/g) ?? [];
 }
 
 export function checked<Input>(schema: z.ZodType<Input>, given: unknown): Input {

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 
 import type { FastifyInstance } from 'fastify';
 
+import { Mistake } from '../admin/mistake';
 import { buildApp } from '../app';
 import type { Database } from '../db';
 import { webApp } from '../web/web-app';
@@ -46,7 +47,11 @@ export async function listen(db: Database, options: ListenOptions, notes: string
   else console.error('The web app is not built, so only the API is served. Run “npm run build”.');
 
   const stopped = stopSignal();
-  await app.listen({ host, port });
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE'
+      ? new Mistake(`Port ${port} is in use. Choose another with --port or PORT.`)
+      : error;
+  });
   console.log([`Waybills is running at ${addressOf(app, options)}`, ...notes].join('\n'));
   if (!https && !trustProxy && !/^(localhost$|127\.|::1$)/.test(host)) {
     console.error(`Listening on ${host} without HTTPS: passwords cross the network in the clear.`);

@@ -48,7 +48,11 @@ export const userImporter: Importer<'email' | 'name' | 'role' | 'branches' | 'pa
     const members = await listMembers(db, orgId);
     const settled = new Set(members.filter(({ hasPassword }) => hasPassword).map(({ email }) => email));
     return ({ role, branches, ...cells }) => {
-      const input = checked(userInputSchema, { ...cells, role: role?.toLowerCase(), branches: splitCodes(branches) });
+      const input = checked(userInputSchema, {
+        ...cells,
+        role: role?.toLowerCase(),
+        branches: branches ? splitCodes(branches) : undefined,
+      });
       return withHashedPassword(settled.has(input.email) ? { ...input, password: undefined } : input);
     };
   },

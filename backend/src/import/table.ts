@@ -7,7 +7,7 @@ import { Mistake } from '../admin/mistake';
 export type Column = { required?: boolean; otherNames?: readonly string[] };
 export type Columns<Name extends string> = Record<Name, Column>;
 
-/** Rows are numbered as a spreadsheet shows them. A blank cell is left out. */
+/** Rows are numbered as a spreadsheet shows them. A blank cell of an optional column is left out. */
 export type Row<Name extends string> = { number: number; cells: Partial<Record<Name, string>> };
 export type BadRow = { number: number; problem: string };
 export type Table<Name extends string> = { rows: Row<Name>[]; badRows: BadRow[]; unusedHeadings: string[] };
@@ -78,7 +78,9 @@ export function readTable<Name extends string>(csv: string, columns: Columns<Nam
         });
       } else {
         const cells: Row<Name>['cells'] = {};
-        names.forEach((name, at) => name && texts[at] && (cells[name] = texts[at]));
+        for (const [at, name] of names.entries()) {
+          if (name && (texts[at] || columns[name].required)) cells[name] = texts[at] ?? '';
+        }
         table.rows.push({ number, cells });
       }
     },
