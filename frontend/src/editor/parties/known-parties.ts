@@ -6,7 +6,7 @@ import type { State } from '@/src/store/store';
 
 import { selectPastWaybills } from '../past-waybills';
 
-/** Someone from the address book or a past waybill. `id` is set when the server holds them in the book. */
+/** Someone from the address book or a past waybill. `id` is set when they are in the book. */
 export type KnownParty = Pick<Party, 'name' | 'contact' | 'phone' | 'address' | 'cityId'> & { id: string | null };
 
 type Book = { parties: KnownParty[]; byKey: Map<string, KnownParty> };
@@ -19,12 +19,10 @@ const selectBook: (state: State, branch: Where, type: PartyType) => Book = creat
   [(state: State, branch: Where) => selectParties(state, branch.orgId), (_: State, __: Where, type: PartyType) => type],
   (views, type) => {
     const book: Book = { parties: [], byKey: new Map() };
-    for (const { party, unsynced } of views) {
-      if (party.type !== type || party.deleted) continue;
-      // A waybill that named a party which is still waiting to sync could reach the server first, and be refused.
-      const known = unsynced && party.version === 0 ? { ...party, id: null } : party;
-      book.parties.push(known);
-      book.byKey.set(party.id, known).set(keyOf(known), known);
+    for (const { party, attention } of views) {
+      if (party.type !== type || party.deleted || (attention && !attention.server)) continue;
+      book.parties.push(party);
+      book.byKey.set(party.id, party).set(keyOf(party), party);
     }
     return book;
   },

@@ -1,5 +1,5 @@
 import { partyContentSchema, type PartyType } from '@waybills/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { editorIds } from '@/constants/test-ids/editor';
 import { Button } from '@/src/components/button';
@@ -17,7 +17,6 @@ export function SavePartyButton({ type }: { type: PartyType }): ReactElement {
   const { branch } = useEditor();
   const { saver } = useEditing();
   const form = useWaybillForm();
-  const [saving, setSaving] = useState(false);
 
   async function save(): Promise<void> {
     const paths = [`${type}Name`, `${type}Phone`, `${type}Address`] as const;
@@ -26,11 +25,12 @@ export function SavePartyButton({ type }: { type: PartyType }): ReactElement {
     const content = partyContentSchema.safeParse({ type, name, phone, address, cityId }).data;
     if (!content) return paths.forEach((path) => checkField(form, path));
 
-    setSaving(true);
-    const outcome = await parties.save({ id: newId(), orgId: branch.orgId, base: null, content });
-    setSaving(false);
-    if (outcome.kind === 'saved' && form.getValues(`${type}Name`) === name)
-      form.setValue(`${type}Id`, outcome.party.id);
+    // Linked at once, so that a waybill saved before the server answers names the party too.
+    const id = newId();
+    form.setValue(`${type}Id`, id);
+    const outcome = await parties.save({ id, orgId: branch.orgId, base: null, content });
+    const taken = outcome.kind === 'saved' || outcome.kind === 'queued';
+    if (!taken && form.getValues(`${type}Id`) === id) form.setValue(`${type}Id`, '');
     saver.failure.set('refusal' in outcome ? outcome.refusal.message : 'message' in outcome ? outcome.message : null);
   }
 
@@ -40,7 +40,6 @@ export function SavePartyButton({ type }: { type: PartyType }): ReactElement {
       icon="person-add-outline"
       label="Save"
       aria-label={`Save this ${type} to the address book`}
-      busy={saving}
       onPress={save}
       testID={editorIds.party(type, 'save')}
     />
