@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { partyIds } from '@/constants/test-ids/parties';
 import { FilterChips, type Choice } from '@/src/components/choices';
 import { SearchBar } from '@/src/components/search-bar';
+import { WhileFocused } from '@/src/platform/while-focused';
 import { space } from '@/src/theme';
 
 import { PartyList } from './party-list';
@@ -30,7 +31,9 @@ export function PartySearch({ orgId }: { orgId: string }): ReactElement {
         style={styles.search}
       />
       <FilterChips label="Type of party" options={FILTERS} value={type} onChange={setType} />
-      <PartyList orgId={orgId} q={listedQ} type={type} />
+      <WhileFocused>
+        <PartyList orgId={orgId} q={listedQ} type={type} />
+      </WhileFocused>
     </>
   );
 }
