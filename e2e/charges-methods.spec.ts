@@ -132,6 +132,6 @@ test('a supervisor changes submitted charges, and the history shows old and new'
   expect((await counter.save('editor-submit')).stored).toMatchObject({ totalCents: 21_500 });
 
   await id(`waybill-row-${waybill.number}`).click();
-  await expect(id('editor-history')).toContainText(/200\.00.*260\.00/);
-  await expect(id('editor-history')).toContainText(/50\.00.*45\.00/);
+  await expect(id('editor-history')).toContainText('Freight: 200.00 → 260.00');
+  await expect(id('editor-history')).toContainText('− 50.00 · Sample Haulage → − 45.00 · Sample Haulage');
 });
