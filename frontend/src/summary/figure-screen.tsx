@@ -11,6 +11,7 @@ import { Header } from '@/src/components/header';
 import { fill } from '@/src/components/row';
 import { Screen } from '@/src/components/screen';
 import { EmptyState } from '@/src/components/states';
+import { WhileFocused } from '@/src/platform/while-focused';
 import { space } from '@/src/theme';
 import { WaybillRow } from '@/src/waybills/waybill-row';
 
@@ -48,21 +49,23 @@ export function FigureScreen(): ReactElement {
           <ReadNotices read={read} />
         </View>
         {read.value && (
-          <FlashList
-            data={read.value.items}
-            renderItem={rowOf}
-            keyExtractor={({ id }) => id}
-            onEndReached={loadMore}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingBottom: bottom + space.lg }}
-            ListEmptyComponent={
-              <EmptyState
-                icon="documents-outline"
-                title="No waybills in this figure"
-                hint="Go back to choose another."
-              />
-            }
-          />
+          <WhileFocused>
+            <FlashList
+              data={read.value.items}
+              renderItem={rowOf}
+              keyExtractor={({ id }) => id}
+              onEndReached={loadMore}
+              maintainVisibleContentPosition={{ disabled: true }}
+              contentContainerStyle={{ paddingBottom: bottom + space.lg }}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="documents-outline"
+                  title="No waybills in this figure"
+                  hint="Go back to choose another."
+                />
+              }
+            />
+          </WhileFocused>
         )}
       </View>
     </Screen>
