@@ -1,5 +1,5 @@
 import { looksLikePhone, type PartyType } from '@waybills/domain';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { editorIds } from '@/constants/test-ids/editor';
@@ -21,6 +21,8 @@ export function PartyCard({ type, filler }: { type: PartyType; filler: PartyFill
   const form = useWaybillForm();
   const [picking, setPicking] = useState(false);
   const keys = useSuggestionKeys();
+  // Suggestions read the whole address book, which the first paint does not wait for.
+  const painted = useDeferredValue(true, false);
 
   /** Under another name it is another party. */
   const unlink = (): unknown => form.getValues(`${type}Id`) && form.setValue(`${type}Id`, '');
@@ -55,7 +57,9 @@ export function PartyCard({ type, filler }: { type: PartyType; filler: PartyFill
             )
           }
         />
-        {!readOnly && <PartyHelp type={type} filler={filler} keys={keys} />}
+        {!readOnly && (
+          <View style={styles.help}>{painted && <PartyHelp type={type} filler={filler} keys={keys} />}</View>
+        )}
       </View>
       <FormField
         path={`${type}Phone`}
@@ -83,4 +87,4 @@ export function PartyCard({ type, filler }: { type: PartyType; filler: PartyFill
   );
 }
 
-const styles = StyleSheet.create({ name: { gap: 6 } });
+const styles = StyleSheet.create({ name: { gap: 6 }, help: { minHeight: 46, justifyContent: 'center' } });

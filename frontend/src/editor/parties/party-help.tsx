@@ -91,4 +91,4 @@ export function PartyHelp({ type, filler, keys }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ line: { minHeight: 46, alignItems: 'center' } });
+const styles = StyleSheet.create({ line: { alignItems: 'center' } });
