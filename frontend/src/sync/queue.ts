@@ -7,6 +7,9 @@ import { decode } from '../store/stored-format';
 import type { Cache } from './cache';
 import type { Context } from './context';
 
+/** Time for another tab to read an answer. Without it that tab would see the op go, and fall back to its older copy. */
+const ANSWER_KEPT_MS = 5_000;
+
 export type Queue = {
   /** Changes one record's ops on disk and then in the store. It rejects, with nothing changed, if the write fails. */
   change<Op extends PendingOp>(
@@ -22,13 +25,13 @@ export type Queue = {
 };
 
 /** The disk is the truth, and each change starts from it, so two tabs cannot undo each other's work. */
-export function createQueue({ device: { storage }, owner, store, isClosed }: Context, cache: Cache): Queue {
+export function createQueue({ device: { storage }, owner, store, clock, isClosed }: Context, cache: Cache): Queue {
   const inTurn = createTurns();
   const keyOf = (recordId: string): string => KEYS.queue(owner) + recordId;
 
   /** An answer stays on disk until the cache has it, so that a crash between the two cannot hide a synced record. */
   async function forgetWhenCached(recordId: string, { answer }: RecordQueue): Promise<void> {
-    await cache.written();
+    await Promise.all([cache.written(), new Promise<void>((resolve) => clock.after(ANSWER_KEPT_MS, resolve))]);
     const isDone = (queue: RecordQueue | null): boolean =>
       queue?.ops.length === 0 && queue.answer?.updatedAt === answer?.updatedAt;
     if (!isClosed())

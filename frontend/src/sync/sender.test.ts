@@ -19,7 +19,7 @@ test('a change is on disk, and frozen, before its request leaves', async () => {
   expect((await app.enter()).kind).toBe('saved');
   expect(onDisk.value.ops).toMatchObject([{ id: saves()[0][2], frozen: true }]);
 
-  await pass(1_000);
+  await pass(5_000);
   expect([...phone.disk.values.keys()].filter((key) => key.startsWith('work|'))).toEqual([]);
 });
 

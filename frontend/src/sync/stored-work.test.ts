@@ -92,7 +92,7 @@ describe('a full disk', () => {
   test('costs the cached lists first, and the app still works offline afterwards', async () => {
     for (let added = 0; added < 5; added++) server.addWaybill();
     await phone.setOnline(true);
-    await pass(1_000);
+    await pass(10_000);
     await phone.setOnline(false);
     phone.disk.capacity = phone.disk.used();
 

@@ -42,6 +42,20 @@ test('a tab that slept through a change sends it after the other tab has closed'
   expect(server.records.waybills.size).toBe(1);
 });
 
+test('a busy tab still learns the server’s answer from the tab that got it', async () => {
+  const { waybill } = await one.enter();
+  await pass();
+  // The second tab stays offline, and hears of each change a second late.
+  phone.beforeDisk = ({ kind, key }) =>
+    kind === 'read' && key.endsWith(waybill.id) && new Promise((resolve) => setTimeout(resolve, 1_000));
+  phone.isOnline = true;
+  one.tell('linkUp');
+  await pass();
+  phone.isOnline = false;
+  await pass(10_000);
+  expect([two.ops(), two.list()]).toEqual([[], [server.records.waybills.get(waybill.id)]]);
+});
+
 test('a change of user in one tab is followed in the other', async () => {
   await one.enter();
   await one.session.signOut();
