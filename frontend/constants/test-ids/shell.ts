@@ -5,5 +5,5 @@ export const shellIds = {
   crash: 'crash-screen',
   recovery: 'recovery-screen',
   recoveryRetry: 'recovery-retry',
-  recoveryStartAfresh: 'recovery-start-afresh',
+  recoverySetAside: 'recovery-set-aside',
 } as const;

@@ -1,0 +1,1 @@
+export { FindLink as default } from '@/src/waybills/find-link';

@@ -1,0 +1,9 @@
+export const branchIds = {
+  switch: 'branch-switch',
+  sidebarSwitch: 'branch-switch-sidebar',
+  picker: 'branch-picker',
+  search: 'branch-search',
+  lost: 'branch-lost',
+  none: 'branch-none',
+  option: (code: string) => `branch-option-${code}`,
+} as const;

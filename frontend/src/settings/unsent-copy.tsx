@@ -1,0 +1,43 @@
+import { MERGE_PARTS, type City, type MergePart, type Party, type Waybill } from '@waybills/domain';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/src/components/card';
+import { Fact } from '@/src/components/fact';
+import { FormScroll } from '@/src/components/form-scroll';
+import { Sheet } from '@/src/components/sheet';
+import { describePart, describeValue, FIELD_NAMES } from '@/src/editor/changes/wording';
+import { useAppSelector } from '@/src/hooks/workspace';
+import { isWaybill } from '@/src/store/pending-op';
+import { selectCitiesById } from '@/src/store/select-directory';
+
+function factsOf(record: Waybill | Party, cities: ReadonlyMap<string, City>): [string, string | null][] {
+  if (isWaybill(record)) {
+    const parts = Object.keys(MERGE_PARTS) as MergePart[];
+    return parts.map((part) => [FIELD_NAMES[part], describePart(part, record, cities)]);
+  }
+  return [
+    ['Name', record.name],
+    ['Contact', record.contact],
+    ['Phone', record.phone],
+    ['City', describeValue('destCityId', record.cityId, cities)],
+    ['Address', record.address],
+  ];
+}
+
+type Props = { title: string; subtitle: string; record: Waybill | Party; onClose(): void };
+
+/** An unsent change that no editor can open, such as one of a branch that was taken away. */
+export function UnsentCopy({ title, subtitle, record, onClose }: Props): ReactElement {
+  const cities = useAppSelector(selectCitiesById);
+  return (
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+      <FormScroll>
+        <Card>
+          {factsOf(record, cities).map(([label, value]) => (
+            <Fact key={label} label={label} value={value} />
+          ))}
+        </Card>
+      </FormScroll>
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import type { WaybillStatus } from '@waybills/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { mayLeave } from '@/src/hooks/leave-guard';
+import { useIsWide } from '@/src/hooks/use-is-wide';
+import type { WaybillFilter } from '@/src/store/select-waybills';
+
+type Held = {
+  branchId: string;
+  filter: WaybillFilter;
+  /** Rises when the search text is set by a scan or a link rather than typed. */
+  fills: number;
+};
+
+/** What the Waybills tab has in front of the user. None of it follows them to another branch. */
+export type Desk = Omit<Held, 'branchId'> & {
+  /** The waybill in a wide screen's second pane. */
+  paneId: string | null;
+  type(q: string): void;
+  fill(q: string): void;
+  showStatus(status: WaybillStatus | null): void;
+  open(id: string): Promise<void>;
+  /** Opens a waybill of the branch that is being switched to. */
+  openIn(branchId: string, id: string): void;
+  /** Opens a new waybill, blank or as a repeat of another. */
+  start(repeatId?: string): Promise<void>;
+  closePane(): void;
+};
+
+const NO_FILTER: WaybillFilter = { q: '', status: null };
+
+export function useDesk(branchId: string): Desk {
+  const wide = useIsWide();
+  const [held, setHeld] = useState<Held>({ branchId, filter: NO_FILTER, fills: 0 });
+  const [pane, setPane] = useState<{ branchId: string; id: string } | null>(null);
+  if (held.branchId !== branchId) setHeld({ branchId, filter: NO_FILTER, fills: held.fills + 1 });
+  const paneId = wide && pane?.branchId === branchId ? pane.id : null;
+
+  function openIn(itsBranchId: string, id: string): void {
+    if (wide) setPane({ branchId: itsBranchId, id });
+    else router.navigate(`/waybill/${id}`);
+  }
+
+  return {
+    filter: held.filter,
+    fills: held.fills,
+    paneId,
+    openIn,
+    type: (q) => setHeld((was) => ({ ...was, filter: { ...was.filter, q } })),
+    fill: (q) => setHeld((was) => ({ ...was, filter: { q, status: null }, fills: was.fills + 1 })),
+    showStatus: (status) => setHeld((was) => ({ ...was, filter: { ...was.filter, status } })),
+    closePane: () => setPane(null),
+    async open(id) {
+      if (id !== paneId && (await mayLeave())) openIn(branchId, id);
+    },
+    async start(repeatId) {
+      if (!(await mayLeave())) return;
+      setPane(null);
+      router.navigate(repeatId ? `/waybill/new?repeat=${repeatId}` : '/waybill/new');
+    },
+  };
+}
