@@ -57,6 +57,8 @@ export default defineConfig([
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['frontend/testing/**'], languageOptions: { globals: globals.jest } },
+  // Only the app's bundler needs to see the names of environment variables in the source.
+  { ignores: ['frontend/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -10,7 +10,19 @@ import {
   type CityInput,
 } from '../admin/inputs';
 import { listMembers, saveMember, withHashedPassword, type MemberInput } from '../admin/members';
-import type { Importer } from './importer';
+import type { Outcome } from '../admin/outcome';
+import type { Writer } from '../db';
+import { badRowsOf, type Importer } from './importer';
+
+function oneByOne<Input>(
+  saveOne: (writer: Writer, orgId: string, input: Input) => Promise<Outcome>,
+): Importer<string, Input>['save'] {
+  return async function* (writer, orgId, records) {
+    for (const { number, input } of records.values()) {
+      yield await saveOne(writer, orgId, input).catch((error: unknown) => badRowsOf(number, error));
+    }
+  };
+}
 
 export const cityImporter: Importer<'code' | 'name', CityInput> = {
   columns: {
@@ -20,7 +32,7 @@ export const cityImporter: Importer<'code' | 'name', CityInput> = {
   reader: async () => (cells) => checked(cityInputSchema, cells),
   keyOf: ({ code }) => code,
   keyWords: 'code',
-  saver: async (writer, orgId) => ({ save: async (input) => (await saveCity(writer, orgId, input)).outcome }),
+  save: oneByOne(async (writer, orgId, input) => (await saveCity(writer, orgId, input)).outcome),
 };
 
 export const branchImporter: Importer<'code' | 'name' | 'city', BranchInput> = {
@@ -32,7 +44,7 @@ export const branchImporter: Importer<'code' | 'name' | 'city', BranchInput> = {
   reader: async () => (cells) => checked(branchInputSchema, cells),
   keyOf: ({ code }) => code,
   keyWords: 'code',
-  saver: async (writer, orgId) => ({ save: async (input) => (await saveBranch(writer, orgId, input)).outcome }),
+  save: oneByOne(async (writer, orgId, input) => (await saveBranch(writer, orgId, input)).outcome),
 };
 
 export const userImporter: Importer<'email' | 'name' | 'role' | 'branches' | 'password', MemberInput> = {
@@ -47,16 +59,21 @@ export const userImporter: Importer<'email' | 'name' | 'role' | 'branches' | 'pa
     // The file gives first passwords only. A second run must not undo a later reset, or sign anybody out.
     const members = await listMembers(db, orgId);
     const settled = new Set(members.filter(({ hasPassword }) => hasPassword).map(({ email }) => email));
-    return ({ role, branches, ...cells }) => {
+    // Hashes are salted, so a row that only repeats another would look different if it were hashed again.
+    const hashed = new Map<string, MemberInput>();
+    return async ({ role, branches, ...cells }) => {
       const input = checked(userInputSchema, {
         ...cells,
         role: role?.toLowerCase(),
         branches: branches ? splitCodes(branches) : undefined,
       });
-      return withHashedPassword(settled.has(input.email) ? { ...input, password: undefined } : input);
+      if (settled.has(input.email)) input.password = undefined;
+      const row = JSON.stringify(input);
+      if (!hashed.has(row)) hashed.set(row, await withHashedPassword(input));
+      return hashed.get(row)!;
     };
   },
   keyOf: ({ email }) => email,
   keyWords: 'e-mail',
-  saver: async (writer, orgId) => ({ save: (input) => saveMember(writer, orgId, input) }),
+  save: oneByOne(saveMember),
 };

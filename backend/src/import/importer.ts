@@ -1,13 +1,12 @@
+import { Refused } from '@waybills/domain';
+
+import { refusalLines } from '../admin/mistake';
 import type { Outcome } from '../admin/outcome';
 import type { Reader, Writer } from '../db';
-import type { Columns, Row } from './table';
+import type { BadRow, Columns, Row } from './table';
 
-export type Saver<Input> = {
-  /** Throws `Refused` for a row that the stored records rule out. */
-  save(input: Input): Outcome | Promise<Outcome>;
-  /** Writes whatever `save` has held back. */
-  finish?(): Promise<void>;
-};
+/** A file's records by key, each with the number of the row that gave it. */
+export type Records<Input> = ReadonlyMap<string, { number: number; input: Input }>;
 
 /** What is particular to one kind of file. */
 export type Importer<Name extends string, Input> = {
@@ -18,5 +17,12 @@ export type Importer<Name extends string, Input> = {
   keyOf(input: Input): string;
   /** What the key is made of, for the message about two rows that disagree. */
   keyWords: string;
-  saver(writer: Writer, orgId: string): Promise<Saver<Input>>;
+  /** Yields what became of each record, in any order. */
+  save(writer: Writer, orgId: string, records: Records<Input>): AsyncIterable<Outcome | BadRow[]>;
 };
+
+/** The problems that a refusal names. Any other error is thrown on. */
+export function badRowsOf(number: number, error: unknown): BadRow[] {
+  if (!(error instanceof Refused)) throw error;
+  return refusalLines(error.refusal).map((problem) => ({ number, problem }));
+}

@@ -88,3 +88,19 @@ test('a file gives first passwords only, and cannot take in another organisation
   const report = await load(userImporter, file(USERS.other.email, 'first-password'));
   expect(problems(report)).toEqual([expect.stringContaining('another organisation')]);
 });
+
+test('a long file changes each stored party once', async () => {
+  const file = (contact, length) =>
+    [HEADER, ...Array.from({ length }, (_, at) => `consignee,Shop ${at},${contact},,,`)].join('\n');
+  await load(partyImporter, file('Wu', 1_100));
+  const { counts } = await load(partyImporter, file('Li', 1_101));
+  expect(counts).toMatchObject({ added: 1, changed: 1_100, unchanged: 0 });
+  expect((await load(partyImporter, file('Li', 1_101))).counts).toMatchObject({ unchanged: 1_101 });
+});
+
+test('a repeated user is one user, unless the passwords differ', async () => {
+  const rows = ['first-password', 'first-password', 'other-password'].map((word) => `a@x.test,A,clerk,SH01,${word}`);
+  const report = await load(userImporter, ['email,name,role,branches,password', ...rows].join('\n'));
+  expect(report.counts.repeated).toBe(1);
+  expect(problems(report)).toEqual([expect.stringMatching(/^4 .* row 2/)]);
+});

@@ -1,17 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { Refused } from '@waybills/domain';
-
 import type { Outcome } from '../admin/outcome';
-import { refusalLines } from '../admin/mistake';
 import type { Database } from '../db';
-import type { Importer } from './importer';
-import { readTable, type BadRow, type Row } from './table';
+import { badRowsOf, type Importer } from './importer';
+import { readTable, type BadRow } from './table';
 
 export type ImportOptions = {
   orgId: string;
   dryRun?: boolean;
-  onProgress?(step: 'Read' | 'Matched', done: number, of: number): void;
+  onProgress?(step: 'Read' | 'Matched', done: number): void;
 };
 
 /** With any bad row, nothing was stored. `repeated` counts rows that only repeat an earlier one. */
@@ -32,41 +29,44 @@ export async function runImport<Name extends string, Input>(
   csv: string,
   { orgId, dryRun, onProgress }: ImportOptions,
 ): Promise<ImportReport> {
-  const { rows, badRows, unusedHeadings } = readTable(csv, importer.columns);
+  const { rows, unusedHeadings } = readTable(csv, importer.columns);
   const counts = { added: 0, changed: 0, unchanged: 0, repeated: 0 };
-
-  async function forEach<Item extends { number: number }>(
-    step: 'Read' | 'Matched',
-    items: Item[],
-    take: (item: Item) => Promise<void>,
-  ): Promise<void> {
-    for (const [index, item] of items.entries()) {
-      await take(item).catch((error: unknown) => {
-        if (!(error instanceof Refused)) throw error;
-        badRows.push(...refusalLines(error.refusal).map((problem) => ({ number: item.number, problem })));
-      });
-      if ((index + 1) % PROGRESS_ROWS === 0) onProgress?.(step, index + 1, items.length);
-    }
-  }
+  const badRows: BadRow[] = [];
+  const done = { Read: 0, Matched: 0 };
+  const advance = (step: keyof typeof done): void => {
+    if (++done[step] % PROGRESS_ROWS === 0) onProgress?.(step, done[step]);
+  };
 
   const read = await importer.reader(db, orgId);
-  const records = new Map<string, Row<Name> & { input: Input }>();
-  await forEach('Read', rows, async ({ number, cells }) => {
-    const input = await read(cells);
-    const key = importer.keyOf(input);
-    const first = records.get(key);
-    if (!first) records.set(key, { number, cells, input });
-    else if (isDeepStrictEqual(first.cells, cells) || isDeepStrictEqual(first.input, input)) counts.repeated++;
-    else badRows.push({ number, problem: `Has the ${importer.keyWords} of row ${first.number}, but other details` });
-  });
+  const records = new Map<string, { number: number; input: Input }>();
+  for (const row of rows) {
+    const { number } = row;
+    advance('Read');
+    if ('problem' in row) {
+      badRows.push(row);
+      continue;
+    }
+    try {
+      const input = await read(row.cells);
+      const key = importer.keyOf(input);
+      const first = records.get(key);
+      if (!first) records.set(key, { number, input });
+      else if (isDeepStrictEqual(first.input, input)) counts.repeated++;
+      else badRows.push({ number, problem: `Has the ${importer.keyWords} of row ${first.number}, but other details` });
+    } catch (error) {
+      badRows.push(...badRowsOf(number, error));
+    }
+  }
 
   // A dry run is the real one, undone at the end, so it finds exactly what the real one would.
   await db
     .write(async (writer) => {
-      const saver = await importer.saver(writer, orgId);
-      await forEach('Matched', [...records.values()], async ({ input }) => void counts[await saver.save(input)]++);
+      for await (const result of importer.save(writer, orgId, records)) {
+        advance('Matched');
+        if (Array.isArray(result)) badRows.push(...result);
+        else counts[result]++;
+      }
       if (dryRun || badRows.length > 0) throw new RollBack();
-      await saver.finish?.();
     })
     .catch((error: unknown) => {
       if (!(error instanceof RollBack)) throw error;

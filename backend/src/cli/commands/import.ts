@@ -28,7 +28,7 @@ function importFile(kind: Kind, file: string, { encoding, dryRun, ...options }: 
     const { counts, badRows, unusedHeadings } = await runImport(db, importer, readCsvFile(file, encoding), {
       orgId,
       dryRun,
-      onProgress: (step, done, of) => console.error(`${step} ${done} of ${of} rows`),
+      onProgress: (step, done) => console.error(`${step} ${done} rows`),
     });
 
     if (unusedHeadings.length > 0) console.error(`These columns are not imported: ${unusedHeadings.join(', ')}`);
