@@ -1,1 +1,1 @@
-export { PartiesScreen as default } from '@/src/parties/parties-screen';
+export { PartiesScreen as default } from '@/src/shell/lazy-screens';

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/src/settings/settings-screen';
+export { SettingsScreen as default } from '@/src/shell/lazy-screens';

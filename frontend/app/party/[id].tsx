@@ -1,1 +1,1 @@
-export { PartyScreen as default } from '@/src/parties/party-screen';
+export { PartyScreen as default } from '@/src/shell/lazy-screens';

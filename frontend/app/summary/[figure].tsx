@@ -1,1 +1,1 @@
-export { FigureScreen as default } from '@/src/summary/figure-screen';
+export { FigureScreen as default } from '@/src/shell/lazy-screens';

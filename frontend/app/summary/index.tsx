@@ -1,1 +1,1 @@
-export { SummaryScreen as default } from '@/src/summary/summary-screen';
+export { SummaryScreen as default } from '@/src/shell/lazy-screens';

@@ -1,1 +1,1 @@
-export { StoredWaybillScreen as default } from '@/src/editor/waybill-screens';
+export { StoredWaybillScreen as default } from '@/src/shell/lazy-screens';

@@ -1,1 +1,1 @@
-export { NewWaybillScreen as default } from '@/src/editor/waybill-screens';
+export { NewWaybillScreen as default } from '@/src/shell/lazy-screens';

@@ -10,6 +10,8 @@ import { FoundEditor } from './found-editor';
 import { OpenEditor } from './open-editor';
 import { WaybillEditor } from './waybill-editor';
 
+export { WaybillEditor };
+
 const toList = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
 
 export function StoredWaybillScreen(): ReactElement {

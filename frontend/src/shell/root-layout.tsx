@@ -1,9 +1,10 @@
 import { DarkTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FirstBranchScreen } from '@/src/branches/first-branch-screen';
 import { Overlays } from '@/src/components/overlays';
 import { fill } from '@/src/components/row';
 import { SessionProvider, useSessionState } from '@/src/hooks/session';
@@ -12,13 +13,9 @@ import { KeyboardProvider } from '@/src/platform/keyboard';
 import { colors } from '@/src/theme';
 import { useFontsReady } from '@/src/theme/use-fonts';
 
+import { SignInScreen } from './lazy-screens';
 import { RecoveryScreen } from './recovery-screen';
 import { Workbench } from './workbench';
-
-const SignInScreen = lazy(async () => ({ default: (await import('@/src/auth/sign-in-screen')).SignInScreen }));
-const FirstBranchScreen = lazy(async () => ({
-  default: (await import('@/src/branches/first-branch-screen')).FirstBranchScreen,
-}));
 
 /** Without this the navigator paints its own light grey behind every screen. */
 const NAVIGATOR_THEME = {
@@ -35,9 +32,7 @@ export function RootLayout(): ReactElement {
         <SessionProvider>
           <StatusBar style="light" />
           <View role="main" style={fill}>
-            <Suspense>
-              <SessionGate />
-            </Suspense>
+            <SessionGate />
             <Overlays />
           </View>
         </SessionProvider>

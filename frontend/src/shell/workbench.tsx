@@ -7,11 +7,13 @@ import { fill } from '@/src/components/row';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { PrintSheetHost } from '@/src/printing/open-print-sheet';
 
+import { usePreloadedScreens } from './lazy-screens';
 import { Sidebar } from './sidebar';
 
 /** The frame around every route. */
 export function Workbench(): ReactElement {
   const wide = useIsWide();
+  usePreloadedScreens();
   return (
     <View style={styles.frame}>
       {wide && <Sidebar />}

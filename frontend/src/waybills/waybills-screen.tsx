@@ -1,19 +1,18 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { waybillIds } from '@/constants/test-ids/waybills';
 import { fill } from '@/src/components/row';
 import { Screen } from '@/src/components/screen';
-import { EmptyState, LoadingState } from '@/src/components/states';
+import { EmptyState } from '@/src/components/states';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useCurrentBranch } from '@/src/hooks/workspace';
 import { WhileFocused } from '@/src/platform/while-focused';
+import { WaybillEditor } from '@/src/shell/lazy-screens';
 import { colors, size } from '@/src/theme';
 
 import { useDesk } from './use-desk';
 import { WaybillList } from './waybill-list';
-
-const WaybillEditor = lazy(async () => ({ default: (await import('@/src/editor/waybill-editor')).WaybillEditor }));
 
 export function WaybillsScreen(): ReactElement | null {
   const branch = useCurrentBranch();
@@ -33,9 +32,7 @@ function Panes({ branchId }: { branchId: string }): ReactElement {
         </View>
         {desk.paneId ? (
           <View testID={waybillIds.pane} style={fill}>
-            <Suspense fallback={<LoadingState />}>
-              <WaybillEditor key={desk.paneId} waybillId={desk.paneId} embedded onClosed={desk.closePane} />
-            </Suspense>
+                          <WaybillEditor key={desk.paneId} waybillId={desk.paneId} embedded onClosed={desk.closePane} />
           </View>
         ) : (
           wide && (

@@ -1,0 +1,2 @@
+export { PartiesScreen } from './parties-screen';
+export { PartyScreen } from './party-screen';

@@ -1,0 +1,2 @@
+export { FigureScreen } from './figure-screen';
+export { SummaryScreen } from './summary-screen';
