@@ -19,6 +19,7 @@ export type DemoUser = keyof typeof USERS;
 
 export type DemoServer = {
   url: string;
+  dataDir: string;
   stop(): Promise<void>;
   /** Starts it again on the same address and data. */
   start(): Promise<void>;
@@ -54,6 +55,7 @@ export async function startDemoServer(count?: number): Promise<DemoServer> {
   const url = await launch('0');
   return {
     url,
+    dataDir,
     stop,
     start: async () => void (await launch(new URL(url).port)),
     dispose: () => stop().then(() => rmSync(dataDir, { recursive: true })),

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { storedText } from './desk';
+
 const REQUIRED = {
   'editor-number': 'TEST-0001',
   'editor-consignor-name': 'Made-up Looms',
@@ -45,6 +47,5 @@ export async function expectFields(page: Page, texts: Record<string, string>): P
 
 /** Waits until the device holds an unsaved form with this text in it. */
 export async function waitUntilKept(page: Page, text: string): Promise<void> {
-  const stored = async () => JSON.stringify((await page.context().storageState({ indexedDB: true })).origins);
-  await expect.poll(stored).toContain(text);
+  await expect.poll(() => storedText(page)).toContain(text);
 }

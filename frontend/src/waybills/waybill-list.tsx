@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { waybillIds } from '@/constants/test-ids/waybills';
@@ -16,6 +16,7 @@ import { ListEnd } from './list-end';
 import { ListHeader } from './list-header';
 import { UnsavedForms } from './unsaved-forms';
 import type { Desk } from './use-desk';
+import { useReadingPlace } from './use-reading-place';
 import { useWaybillRows } from './use-waybill-rows';
 import { WaybillRow } from './waybill-row';
 
@@ -24,11 +25,8 @@ export function WaybillList({ branchId, desk }: { branchId: string; desk: Desk }
   const offline = useIsOffline();
   const { filter, paneId, open, start } = desk;
   const list = useWaybillRows(branchId, filter);
-  const scroller = useRef<FlashListRef<WaybillView>>(null);
+  const scroller = useReadingPlace(branchId, filter, list.rows);
   const [pulled, setPulled] = useState(false);
-
-  // Another branch or search starts at its top. A refresh keeps the reader's place.
-  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [branchId, filter]);
 
   function refresh(): Promise<void> {
     list.reload();
