@@ -1,5 +1,5 @@
 import { rows, saveDraft, signOut, storedText, switchBranch } from './support/desk';
-import { expect, signIn, test, waitForOfflineCopy } from './support/test';
+import { expect, expectAccessible, signIn, SMALL_PHONE, test, waitForOfflineCopy } from './support/test';
 
 const CLERK = '/integration/memberships/clerk@demo.test';
 
@@ -64,6 +64,8 @@ test('a branch taken away is explained and dropped, and its unsent changes stay 
   await expect(page.getByTestId('queue-item')).toContainText(/SH01 · Shanghai Hongqiao · no access.*Refused/);
   await page.getByTestId('queue-open').click();
   await expect(page.getByRole('dialog')).toContainText('Made-up Tailors');
+  await page.setViewportSize(SMALL_PHONE);
+  await expectAccessible(page);
   await page.getByTestId('sheet-close').click();
 
   await integration('PUT', CLERK, { role: 'clerk', branches: ['SH01', 'HZ01', 'NB01'] });
@@ -94,4 +96,43 @@ test('a role is taken away on return to the foreground, and the last branch at t
   await integration('PUT', membership, { role: 'clerk', branches: ['NB01'] });
   await page.getByRole('button', { name: 'Check again' }).click();
   await expect(page.getByTestId('branch-switch')).toContainText('NB01');
+});
+
+test('a form whose branch is taken away while it is typed never moves to another branch', async ({
+  page,
+  integration,
+  apiAs,
+}) => {
+  await signIn(page, 'clerk', 'SH01');
+  await page.getByTestId('waybill-add').click();
+  await page.getByTestId('editor-consignee-name').fill('Made-up Midway');
+  await integration('PUT', CLERK, { role: 'clerk', branches: ['HZ01'] });
+  await Promise.all([
+    page.waitForResponse('**/api/me'),
+    page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
+  ]);
+  await page.waitForTimeout(2000);
+  await page.screenshot({ path: '/tmp/desk-s6.png' });
+  console.log(page.url());
+  await page.getByTestId('editor-save-draft').click();
+  await page.waitForTimeout(2000);
+  await page.screenshot({ path: '/tmp/desk-s7.png' });
+  expect(await (await apiAs('clerk')).find('HZ01', 'Midway')).toEqual([]);
+});
+test('tmp three', async ({ page, integration, apiAs }) => {
+  await signIn(page, 'supervisor', 'SH01');
+  await page.getByTestId('waybill-add').click();
+  await page.getByTestId('editor-consignee-name').fill('Made-up Midway');
+  await integration('PUT', '/integration/memberships/supervisor@demo.test', {
+    role: 'clerk',
+    branches: ['HZ01', 'NB01'],
+  });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.getByTestId('branch-option-HZ01').click();
+  await page.waitForTimeout(2000);
+  await page.screenshot({ path: '/tmp/desk-s8.png' });
+  console.log(page.url());
+  await page.goto('/settings');
+  await page.waitForTimeout(1500);
+  await page.screenshot({ path: '/tmp/desk-s9.png' });
 });

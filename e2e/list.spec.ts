@@ -51,6 +51,14 @@ test.describe('with more waybills than a device keeps', () => {
     await expect(rows(page).filter({ hasNotText: /voided/i })).toHaveCount(0);
   });
 
+  test('a filter pages on to its oldest match', async ({ page, apiAs }) => {
+    const oldest = (await oldestFirst(await apiAs('clerk'))).find(({ status }) => status === 'locked');
+    await signIn(page, 'clerk', 'SH01');
+    await page.getByTestId('waybill-filter-locked').click();
+    await scrollTo(page, `waybill-row-${oldest.number}`);
+    await expect(rows(page).filter({ hasNotText: /locked/i })).toHaveCount(0);
+  });
+
   test('paging reaches the oldest waybill, and a refresh keeps the reader’s place', async ({ page, apiAs }) => {
     const api = await apiAs('clerk');
     const [oldest] = await oldestFirst(api);

@@ -36,3 +36,12 @@ test('the session outlives a reload, and a waybill outlives the server', async (
   await signIn(second, 'solo');
   await expect(second.getByTestId('waybill-row-DURABLE-1')).toBeVisible();
 });
+
+test('a link outlives signing in and choosing a branch', async ({ page, apiAs }) => {
+  const { id } = await (await apiAs('clerk')).save('SH01', { number: 'LINKED-1' });
+  await page.goto(`/waybill/${id}`);
+  await fillFields(page, { 'sign-in-email': USERS.clerk, 'sign-in-password': PASSWORD });
+  await page.getByTestId('sign-in-submit').click();
+  await page.getByTestId('branch-option-SH01').click();
+  await expect(page.getByTestId('editor-number')).toHaveValue('LINKED-1');
+});

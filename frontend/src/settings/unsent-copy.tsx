@@ -32,7 +32,8 @@ export function UnsentCopy({ title, subtitle, record, onClose }: Props): ReactEl
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <FormScroll>
-        <Card>
+        {/* With nothing to focus, a keyboard could not scroll it. */}
+        <Card tabIndex={0}>
           {factsOf(record, cities).map(([label, value]) => (
             <Fact key={label} label={label} value={value} />
           ))}
