@@ -37,6 +37,9 @@
       :is(input:not([type='date']), textarea):focus-visible {
         outline: none;
       }
+      :has(> [data-cell]) {
+        reading-flow: source-order;
+      }
     </style>
   </head>
   <body>

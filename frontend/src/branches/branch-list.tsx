@@ -7,6 +7,7 @@ import { SearchBar } from '@/src/components/search-bar';
 import { EmptyState } from '@/src/components/states';
 import { Text } from '@/src/components/text';
 import { useAppSelector, useCurrentBranch, useWorkspace } from '@/src/hooks/workspace';
+import { ListCell } from '@/src/platform/list-cell';
 import { selectCitiesById } from '@/src/store/select-directory';
 import { space } from '@/src/theme';
 
@@ -42,6 +43,7 @@ export function BranchList({ onChoose, header, footer }: Props): ReactElement {
         />
       )}
       <FlashList
+        CellRendererComponent={ListCell}
         data={branchChoices({ branches, organizations, cities, recentIds }, typed)}
         keyExtractor={(choice, index) => (choice.kind === 'branch' ? choice.branch.id : String(index))}
         getItemType={({ kind }) => kind}

@@ -14,9 +14,10 @@ import { StyleSheet } from 'react-native';
 import { chargeIds } from '@/constants/test-ids/charges';
 import { Row } from '@/src/components/row';
 import { Text } from '@/src/components/text';
+import { useEditor } from '@/src/editor/form/editor-context';
 import type { ColorName } from '@/src/theme';
 
-import { useCharges, useChargesReadOnly } from './use-charges';
+import { useCharges } from './use-charges';
 
 const PAID_LATER: Partial<Record<SettlementMethod, string>> = {
   collect: 'Nothing now · on delivery',
@@ -24,11 +25,10 @@ const PAID_LATER: Partial<Record<SettlementMethod, string>> = {
   onReceipt: 'Nothing now · on receipt',
 };
 
-/** Once the charges are closed the money has changed hands, so the line no longer tells anyone to take it. */
-function advice(charges: Charges | null, closed: boolean): { words: string; color: ColorName } {
+/** Once a waybill is submitted the money has changed hands, so the line no longer tells anyone to take it. */
+function advice(charges: Charges | null, submitted: boolean): { words: string; color: ColorName } {
   if (!charges) return { words: 'Check the amounts', color: 'amber' };
   if (totalProblem(charges)) return { words: totalCents(charges) < 0 ? 'Below zero' : 'Too large', color: 'red' };
-  if (closed) return { words: METHOD_WORDS[charges.settlementMethod].name, color: 'secondary' };
 
   const shortfall = splitShortfall(charges);
   if (shortfall !== 0) {
@@ -37,6 +37,7 @@ function advice(charges: Charges | null, closed: boolean): { words: string; colo
       color: 'amber',
     };
   }
+  if (submitted) return { words: METHOD_WORDS[charges.settlementMethod].name, color: 'secondary' };
   const later = PAID_LATER[charges.settlementMethod];
   if (later) return { words: later, color: 'blue' };
   const { dueNowCents } = settlementOf(charges);
@@ -46,7 +47,7 @@ function advice(charges: Charges | null, closed: boolean): { words: string; colo
 /** The running total and what to take from the customer, in one line for the editor's footer. */
 export function TotalLine(): ReactElement {
   const charges = useCharges();
-  const { words, color } = advice(charges, useChargesReadOnly());
+  const { words, color } = advice(charges, useEditor().status !== 'draft');
   return (
     <Row wrap style={styles.line}>
       <Text variant="label" color="secondary">

@@ -41,7 +41,7 @@ export function OpenEditor({ opening, previousId, ...host }: Props): ReactElemen
   const chargesClosed = !readOnly && !canEditCharges(role, status);
 
   return (
-    <EditorContext value={{ waybillId: id, branch, role, readOnly, chargesClosed, fields: editing.fields }}>
+    <EditorContext value={{ waybillId: id, branch, role, status, readOnly, chargesClosed, fields: editing.fields }}>
       <EditingContext value={editing}>
         <FormProvider {...form}>
           <EditorPage view={held} waybill={waybill} host={host} previousId={previousId} />

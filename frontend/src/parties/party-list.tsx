@@ -6,6 +6,7 @@ import { partyIds } from '@/constants/test-ids/parties';
 import { FLOATING_CLEARANCE } from '@/src/components/floating-button';
 import { EmptyState, ErrorState, LoadingState } from '@/src/components/states';
 import { useAppSelector, useWorkspace } from '@/src/hooks/workspace';
+import { ListCell } from '@/src/platform/list-cell';
 import type { PartyView } from '@/src/store/party-view';
 import { filterParties, selectParties, selectPartyShelf, type PartyFilter } from '@/src/store/select-parties';
 import { space } from '@/src/theme';
@@ -31,6 +32,7 @@ export function PartyList({ orgId, q, type }: PartyFilter & { orgId: string }): 
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       testID={partyIds.list}
       data={found}

@@ -11,6 +11,7 @@ import { Header } from '@/src/components/header';
 import { fill } from '@/src/components/row';
 import { Screen } from '@/src/components/screen';
 import { EmptyState } from '@/src/components/states';
+import { ListCell } from '@/src/platform/list-cell';
 import { WhileFocused } from '@/src/platform/while-focused';
 import { space } from '@/src/theme';
 import { WaybillRow } from '@/src/waybills/waybill-row';
@@ -51,6 +52,7 @@ export function FigureScreen(): ReactElement {
         {read.value && (
           <WhileFocused>
             <FlashList
+              CellRendererComponent={ListCell}
               data={read.value.items}
               renderItem={rowOf}
               keyExtractor={({ id }) => id}

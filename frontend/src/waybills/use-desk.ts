@@ -2,6 +2,7 @@ import type { WaybillStatus } from '@waybills/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { dismissToast } from '@/src/components/toast';
 import { mayLeave } from '@/src/hooks/leave-guard';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import type { WaybillFilter } from '@/src/store/select-waybills';
@@ -38,6 +39,8 @@ export function useDesk(branchId: string): Desk {
   const paneId = wide && pane?.branchId === branchId ? pane.id : null;
 
   function openIn(itsBranchId: string, id: string): void {
+    // The last waybill's Print must not stand over this one.
+    dismissToast();
     if (wide) setPane({ branchId: itsBranchId, id });
     else router.navigate(`/waybill/${id}`);
   }

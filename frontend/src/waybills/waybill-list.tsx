@@ -8,6 +8,7 @@ import { FLOATING_CLEARANCE, FloatingButton } from '@/src/components/floating-bu
 import { Notice } from '@/src/components/notice';
 import { fill } from '@/src/components/row';
 import { useIsOffline, useWorkspace } from '@/src/hooks/workspace';
+import { ListCell } from '@/src/platform/list-cell';
 import type { WaybillView } from '@/src/store/waybill-view';
 import { colors, space } from '@/src/theme';
 
@@ -44,6 +45,7 @@ export function WaybillList({ branchId, desk }: { branchId: string; desk: Desk }
       {/* Before the rows, so that a keyboard or screen reader reaches it without passing them all. */}
       <FloatingButton label="New waybill" onPress={start} testID={waybillIds.add} />
       <FlashList
+        CellRendererComponent={ListCell}
         ref={scroller}
         testID={waybillIds.list}
         data={list.rows}

@@ -1,4 +1,4 @@
-import type { Branch, Role } from '@waybills/domain';
+import type { Branch, Role, WaybillStatus } from '@waybills/domain';
 import { createContext, use } from 'react';
 
 import type { FieldMap } from './field-map';
@@ -10,6 +10,7 @@ export type Editor = {
   branch: Branch;
   /** Null once the branch has been taken away. */
   role: Role | null;
+  status: WaybillStatus;
   readOnly: boolean;
   /** Submitted and open to this user, except for its charges. */
   chargesClosed: boolean;

@@ -11,6 +11,7 @@ import { Sheet } from '@/src/components/sheet';
 import { EmptyState } from '@/src/components/states';
 import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
+import { ListCell } from '@/src/platform/list-cell';
 import { KeyboardAvoidingView } from '@/src/platform/keyboard';
 import { useFocusReturn } from '@/src/platform/use-focus-return';
 import { colors, space } from '@/src/theme';
@@ -52,6 +53,7 @@ export function PickerSheet<Item>(props: Props<Item>): ReactElement {
       </View>
       <KeyboardAvoidingView behavior="padding" style={fill}>
         <FlashList
+          CellRendererComponent={ListCell}
           data={items}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
