@@ -97,3 +97,24 @@ test('a role is taken away on return to the foreground, and the last branch at t
   await page.getByRole('button', { name: 'Check again' }).click();
   await expect(page.getByTestId('branch-switch')).toContainText('NB01');
 });
+
+test('a form whose branch is taken away while it is typed stays readable, and cannot be saved elsewhere', async ({
+  page,
+  integration,
+}) => {
+  await signIn(page, 'supervisor', 'SH01');
+  await page.getByTestId('waybill-add').click();
+  await page.getByTestId('editor-consignee-name').fill('Made-up Midway');
+  await integration('PUT', '/integration/memberships/supervisor@demo.test', {
+    role: 'clerk',
+    branches: ['HZ01', 'NB01'],
+  });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.getByTestId('branch-option-HZ01').click();
+
+  await expect(page.getByTestId('waybill-unsaved')).toContainText('SH01, no access');
+  await page.getByTestId('waybill-unsaved-resume').click();
+  await expect(page.getByTestId('editor-consignee-name')).toHaveValue('Made-up Midway');
+  await expect(page.getByTestId('editor')).toContainText('SH01');
+  await expect(page.getByTestId('editor-save-draft')).toHaveCount(0);
+});

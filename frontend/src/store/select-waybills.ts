@@ -80,3 +80,12 @@ export const selectOpenForms: (state: State, branchId: string) => OpenForm[] = c
       .filter((form) => form.branchId === branchId)
       .sort((a, b) => b.keptAt - a.keptAt),
 );
+
+/** A branch that was taken away has no list of its own, so every other list offers its forms too. */
+export const selectListedForms: (state: State, branchId: string) => OpenForm[] = createSelector(
+  [selectOpenForms, (state: State) => state.forms, (state: State) => state.directory.lostBranches],
+  (own, forms, lost) => [
+    ...own,
+    ...Object.values(forms).filter((form) => lost.some(({ branch }) => branch.id === form.branchId)),
+  ],
+);

@@ -11,7 +11,7 @@ import { useAge } from '@/src/hooks/use-age';
 import { useAppSelector, useWorkspace } from '@/src/hooks/workspace';
 import type { OpenForm } from '@/src/store/open-form';
 import { NOT_STORED } from '@/src/store/safe-update';
-import { selectOpenForms } from '@/src/store/select-waybills';
+import { selectListedForms } from '@/src/store/select-waybills';
 
 type Shared = { onResume(id: string): void; style: StyleProp<ViewStyle> };
 
@@ -23,13 +23,18 @@ export function UnsavedForms({
 }: Shared & { branchId: string; openId: string | null }): ReactElement {
   // An editor above this screen keeps its form as it is typed, and should not pay for redrawing this.
   const focused = useIsFocused();
-  const forms = useAppSelector((state) => (focused ? selectOpenForms(state, branchId) : null));
+  const forms = useAppSelector((state) => (focused ? selectListedForms(state, branchId) : null));
   return <>{forms?.map((kept) => kept.id !== openId && <UnsavedForm key={kept.id} kept={kept} {...shared} />)}</>;
 }
 
-function UnsavedForm({ kept: { id, form, base, keptAt }, onResume, style }: Shared & { kept: OpenForm }): ReactElement {
+function UnsavedForm({
+  kept: { id, branchId, form, base, keptAt },
+  onResume,
+  style,
+}: Shared & { kept: OpenForm }): ReactElement {
   const { forms } = useWorkspace();
   const age = useAge(keptAt);
+  const lost = useAppSelector((state) => state.directory.lostBranches.find(({ branch }) => branch.id === branchId));
   const names = [form.number, form.consignorName, form.consigneeName].map((name) => name.trim().slice(0, 40));
 
   async function discard(): Promise<void> {
@@ -48,14 +53,14 @@ function UnsavedForm({ kept: { id, form, base, keptAt }, onResume, style }: Shar
       tone="amber"
       icon="create-outline"
       title={base ? 'Unsaved edits' : 'Unsaved waybill'}
-      message={[...names, `Typed ${age}`].filter(Boolean).join(' · ')}
+      message={[lost && `${lost.branch.code}, no access`, ...names, `Typed ${age}`].filter(Boolean).join(' · ')}
       testID={waybillIds.unsaved}
       style={style}
     >
       <Button
         kind="washed"
         tone="amber"
-        label="Resume"
+        label={lost ? 'Read' : 'Resume'}
         onPress={() => onResume(id)}
         testID={waybillIds.unsavedResume}
       />
