@@ -131,3 +131,29 @@ test('on a tablet a switch asks about unsaved edits, and the pane, origin and pr
   await expect(id('waybill-unsaved')).toHaveCount(0);
   await expect(page.getByText('Not saved')).toHaveCount(0);
 });
+
+test('suggestions, the origin and the offline number block follow a switch', async ({ page, context, apiAs }) => {
+  await (await apiAs('clerk')).save('HZ01', { consignorName: 'Quillon Looms' });
+  await signIn(page, 'clerk', 'SH01');
+  const suggestion = page.getByRole('button', { name: 'Use Quillon Looms' });
+
+  for (const [code, city, suggested] of [
+    ['HZ01', 'Hangzhou', 1],
+    ['SH01', 'Shanghai', 0],
+  ] as const) {
+    await switchBranch(page, code);
+    await page.getByTestId(new RegExp(`^waybill-row-${code}`)).first().waitFor();
+    await page.getByTestId('waybill-add').click();
+    await expect.poll(() => storedText(page)).toContain(`numbers|${new URL(page.url()).origin}|${(await apiAs('clerk')).branch(code).id}`);
+    await context.setOffline(true);
+
+    await page.getByTestId('editor-consignor-name').fill('Quillon');
+    await page.getByTestId('editor-number-auto').click();
+    await expect(page.getByTestId('editor-number')).toHaveValue(new RegExp(`^${code}\\d{6}-5000$`));
+    await expect(page.getByTestId('editor-origin-city')).toContainText(city);
+    await expect(suggestion).toHaveCount(suggested);
+    await page.getByTestId('editor-back').click();
+    await page.getByTestId('confirm-yes').click();
+    await context.setOffline(false);
+  }
+});

@@ -119,3 +119,18 @@ test('a link to another branch’s waybill offers to switch, and one that may no
   await page.getByTestId('editor-back').click();
   await expectListed(page, mine.number!, /submitted/i);
 });
+
+test('choosing another row while a save waits for the server asks nothing', async ({ page, context, apiAs }) => {
+  const api = await apiAs('solo');
+  for (const number of ['PANE-01', 'PANE-02']) await api.save('NB01', { number });
+  await page.setViewportSize(TABLET);
+  await signIn(page, 'solo');
+  await page.getByTestId('waybill-row-PANE-01').click();
+  await page.getByTestId('editor-remarks').fill('Fragile');
+  await context.route('**/api/waybills/*', (route) => (route.request().method() === 'PUT' ? undefined : route.continue()));
+
+  await page.getByTestId('editor-submit').click();
+  await page.getByTestId('waybill-row-PANE-02').click();
+  await expect(page.getByTestId('editor-number')).toHaveValue('PANE-02');
+  await expect(page.getByTestId('waybill-row-PANE-01')).toContainText('Unsynced');
+});

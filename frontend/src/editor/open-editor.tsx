@@ -1,8 +1,9 @@
 import { canEditCharges, isReadOnly, type WaybillForm } from '@waybills/domain';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { useSlot } from '@/src/components/slot';
+import { useLeaveGuard } from '@/src/hooks/leave-guard';
 import { useLeaveQuestion } from '@/src/hooks/use-leave-question';
 import { useAppSelector, useWorkspace } from '@/src/hooks/workspace';
 import { selectRoleInBranch } from '@/src/store/select-directory';
@@ -45,16 +46,26 @@ export function OpenEditor({ opening, previousId, ...host }: Props): ReactElemen
       <EditingContext value={editing}>
         <FormProvider {...form}>
           <EditorPage view={held} waybill={waybill} host={host} previousId={previousId} />
-          <Keeper editing={editing} view={busy ? null : view} />
+          <Keeper embedded={host.embedded} editing={editing} view={busy ? null : view} />
         </FormProvider>
       </EditingContext>
     </EditorContext>
   );
 }
 
+type KeeperProps = { editing: Editing; view: WaybillView | null; embedded: boolean };
+
 /** Draws nothing. It stands apart so that the first keystroke, which makes the form unsaved, redraws only this. */
-function Keeper({ editing: { keeper }, view }: { editing: Editing; view: WaybillView | null }): null {
+function Keeper({ editing: { keeper, running }, view, embedded }: KeeperProps): null {
   const dirty = useSlot(keeper.dirty);
+  // A save that still waits for the server is not offered for discarding. A full-screen editor then closes by itself.
+  useLeaveGuard(
+    useCallback(async () => {
+      const saving = running();
+      await saving;
+      return embedded || !saving;
+    }, [running, embedded]),
+  );
   useLeaveQuestion(dirty, keeper);
   useEffect(() => keeper.watch(), [keeper]);
   useEffect(() => {

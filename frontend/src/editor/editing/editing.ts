@@ -22,6 +22,8 @@ export type Editing = {
   busy: Slot<Task | null>;
   /** One task at a time, so that a double tap acts once. */
   run(task: Task, work: () => Promise<void>): void;
+  /** Null when no task is running. */
+  running(): Promise<void> | null;
 };
 
 export function createEditing(workspace: Workspace, form: Form, opening: Opening): Editing {
@@ -29,6 +31,7 @@ export function createEditing(workspace: Workspace, form: Form, opening: Opening
   const keeper = createFormKeeper(workspace, form, opening);
   const numbering = createNumbering(workspace, form, opening.branch);
   const busy = createSlot<Task | null>(null);
+  let running: Promise<void> | null = null;
   return {
     opening,
     fields,
@@ -39,8 +42,9 @@ export function createEditing(workspace: Workspace, form: Form, opening: Opening
     run(task, work) {
       if (busy.get()) return;
       busy.set(task);
-      void work().finally(() => busy.set(null));
+      running = work().finally(() => busy.set(null));
     },
+    running: () => (busy.get() ? running : null),
   };
 }
 
