@@ -58,6 +58,8 @@ export default defineConfig([
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   // Only Metro needs environment variables spelled out.
   { ignores: ['frontend/**'], rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' } },
+  // It runs the built bundle, which a bare clone does not have yet.
+  { files: ['bin/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['frontend/testing/**'], languageOptions: { globals: globals.jest } },
   // Only the app's bundler needs to see the names of environment variables in the source.
   { ignores: ['frontend/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
