@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { advance, newPhone, renderApp, setOnline } from '@/testing/render-app';
 
@@ -27,8 +27,8 @@ test('the total follows freight and ledger lines, each typed on the decimal keyp
   tap('ledger-add-payable');
   type('ledger-amount-1', '50');
 
-  textOf('charges-total').toHaveTextContent('170.00');
-  textOf('charges-take-now').toHaveTextContent('Take 170.00 now');
+  await waitFor(() => textOf('charges-total').toHaveTextContent('170.00'));
+  await waitFor(() => textOf('charges-take-now').toHaveTextContent('Take 170.00 now'));
   for (const field of ['charges-freight', 'charges-other-fees', 'charges-cod', 'ledger-amount-1']) {
     textOf(field).toHaveProp('inputMode', 'decimal');
   }
@@ -71,7 +71,7 @@ test('removed ledger lines come back in their places', async () => {
   await openDraft({ ledgerLines });
   tap('ledger-remove-1');
   tap('ledger-remove-0');
-  textOf('charges-total').toHaveTextContent('4.00');
+  await waitFor(() => textOf('charges-total').toHaveTextContent('4.00'));
   tap('ledger-undo');
   tap('ledger-undo');
   expect([0, 1, 2].map((at) => screen.getByTestId(`ledger-amount-${at}`).props.value)).toEqual([
@@ -94,7 +94,7 @@ test('offline, the last freight comes from the waybills on the phone', async () 
   textOf('charges-freight').toHaveDisplayValue('');
   tap('charges-last-freight');
   textOf('charges-freight').toHaveDisplayValue('320.50');
-  textOf('charges-unit-prices').toHaveTextContent(/25\.64\sper\skg/);
+  await waitFor(() => textOf('charges-unit-prices').toHaveTextContent(/25\.64\sper\skg/));
 });
 
 test.each([
