@@ -61,8 +61,6 @@ export default defineConfig([
   // It runs the built bundle, which a bare clone does not have yet.
   { files: ['bin/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['frontend/testing/**'], languageOptions: { globals: globals.jest } },
-  // Only the app's bundler needs to see the names of environment variables in the source.
-  { ignores: ['frontend/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
