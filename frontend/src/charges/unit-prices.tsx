@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 
 import { chargeIds } from '@/constants/test-ids/charges';
 import { Text } from '@/src/components/text';
-import { useAfterPaint } from '@/src/editor/form/use-after-paint';
+import { useAfterPaint } from '@/src/hooks/use-after-paint';
 import { useWaybillForm } from '@/src/editor/form/use-field';
 
 function priceWords([typedFreight, lines]: readonly [string, WaybillForm['cargoLines']]): string {

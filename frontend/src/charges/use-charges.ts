@@ -2,7 +2,7 @@ import { CHARGE_FIELDS, typedCharges, type Charges, type WaybillForm } from '@wa
 import { useWatch } from 'react-hook-form';
 
 import { useEditor } from '@/src/editor/form/editor-context';
-import { useAfterPaint } from '@/src/editor/form/use-after-paint';
+import { useAfterPaint } from '@/src/hooks/use-after-paint';
 import { useWaybillForm } from '@/src/editor/form/use-field';
 
 /** The ledger's words are left out, so that typing them redraws no sum. */

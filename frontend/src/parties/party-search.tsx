@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { partyIds } from '@/constants/test-ids/parties';
 import { FilterChips, type Choice } from '@/src/components/choices';
 import { SearchBar } from '@/src/components/search-bar';
+import { useAfterPaint } from '@/src/hooks/use-after-paint';
 import { WhileFocused } from '@/src/platform/while-focused';
 import { space } from '@/src/theme';
 
@@ -20,7 +21,7 @@ export function PartySearch({ orgId }: { orgId: string }): ReactElement {
   const [q, setQ] = useState('');
   const [type, setType] = useState<PartyType | null>(null);
   // The typed letter is painted first, and the rows follow.
-  const listedQ = useDeferredValue(q);
+  const listedQ = useDeferredValue(useAfterPaint(q));
   return (
     <>
       <SearchBar

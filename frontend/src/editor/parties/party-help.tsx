@@ -14,7 +14,7 @@ import { selectCitiesById } from '@/src/store/select-directory';
 import { useEditor } from '../form/editor-context';
 import type { Suggestion, SuggestionKeys } from '../form/suggestion-keys';
 import { SuggestionStrip } from '../form/suggestion-strip';
-import { useAfterPaint } from '../form/use-after-paint';
+import { useAfterPaint } from '@/src/hooks/use-after-paint';
 import { describeParty, findParties, selectIsInBook } from './known-parties';
 import type { PartyFiller } from './party-filler';
 import { SavePartyButton } from './save-party-button';

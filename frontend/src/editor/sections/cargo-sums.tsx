@@ -14,7 +14,7 @@ import { cargoIds } from '@/constants/test-ids/editor';
 import { Row } from '@/src/components/row';
 import { Tile } from '@/src/components/tile';
 
-import { useAfterPaint } from '../form/use-after-paint';
+import { useAfterPaint } from '@/src/hooks/use-after-paint';
 
 export function CargoSums(): ReactElement {
   const sums = useWatch<WaybillForm, 'cargoLines', WaybillForm, Sums>({
