@@ -142,9 +142,14 @@ test('suggestions, the origin and the offline number block follow a switch', asy
     ['SH01', 'Shanghai', 0],
   ] as const) {
     await switchBranch(page, code);
-    await page.getByTestId(new RegExp(`^waybill-row-${code}`)).first().waitFor();
+    await page
+      .getByTestId(new RegExp(`^waybill-row-${code}`))
+      .first()
+      .waitFor();
     await page.getByTestId('waybill-add').click();
-    await expect.poll(() => storedText(page)).toContain(`numbers|${new URL(page.url()).origin}|${(await apiAs('clerk')).branch(code).id}`);
+    await expect
+      .poll(() => storedText(page))
+      .toContain(`numbers|${new URL(page.url()).origin}|${(await apiAs('clerk')).branch(code).id}`);
     await context.setOffline(true);
 
     await page.getByTestId('editor-consignor-name').fill('Quillon');

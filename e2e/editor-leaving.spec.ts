@@ -127,7 +127,9 @@ test('choosing another row while a save waits for the server asks nothing', asyn
   await signIn(page, 'solo');
   await page.getByTestId('waybill-row-PANE-01').click();
   await page.getByTestId('editor-remarks').fill('Fragile');
-  await context.route('**/api/waybills/*', (route) => (route.request().method() === 'PUT' ? undefined : route.continue()));
+  await context.route('**/api/waybills/*', (route) =>
+    route.request().method() === 'PUT' ? undefined : route.continue(),
+  );
 
   await page.getByTestId('editor-submit').click();
   await page.getByTestId('waybill-row-PANE-02').click();

@@ -136,7 +136,8 @@ describe('a session', () => {
     const own = await openSession(clerk.id);
     const foreign = await (await serverForTest()).openSession(clerk.id);
     const unsigned = `${Buffer.from('{"alg":"none"}').toString('base64url')}.${own.accessToken.split('.')[1]}.`;
-    for (const accessToken of [foreign.accessToken, unsigned, own.refreshToken]) expect(await me({ accessToken })).toBe(401);
+    for (const accessToken of [foreign.accessToken, unsigned, own.refreshToken])
+      expect(await me({ accessToken })).toBe(401);
   });
 
   test('stores its refresh tokens only as hashes', async () => {

@@ -17,7 +17,9 @@ test('the sample waybills are varied, reach today and obey the rules', async () 
   for (const waybill of waybills) {
     expect(waybillSchema.parse(waybill)).toEqual(waybill);
     expect(Date.parse(waybill.updatedAt)).toBeLessThan(Date.now());
-    expect(judgeSave('clerk', null, { ...waybill, status: 'submitted', version: 0 })).toMatchObject({ kind: 'allowed' });
+    expect(judgeSave('clerk', null, { ...waybill, status: 'submitted', version: 0 })).toMatchObject({
+      kind: 'allowed',
+    });
   }
   expect(await listOf(call, BRANCHES.NB01)).toEqual([]);
 });

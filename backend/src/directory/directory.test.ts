@@ -21,7 +21,9 @@ test('rights that another process changes hold from the next request, for replay
   expect((await call(...save)).status).toBe(200);
 
   const rights = { role: 'clerk', branchIds: JSON.stringify([HZ01.id, NB01.id]) };
-  await db.write(({ sql }) => sql.updateTable('memberships').set(rights).where('userId', '=', USERS.supervisor.id).execute());
+  await db.write(({ sql }) =>
+    sql.updateTable('memberships').set(rights).where('userId', '=', USERS.supervisor.id).execute(),
+  );
   expect((await call(...save)).body).toEqual({ code: 'forbidden', message: expect.any(String) });
   expect((await call('POST', `/waybills/${kept.id}/void`, { reason: 'Cancelled' })).status).toBe(403);
   expect(await walk(call, '/branches?')).toEqual([HZ01, NB01]);

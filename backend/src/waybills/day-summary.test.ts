@@ -9,7 +9,8 @@ const { SH01, HZ01 } = BRANCHES;
 const DAY = '2025-03-14';
 const CLERKS = ['clerk', 'colleague', 'supervisor'];
 
-const summaryOf = async (call, date = DAY) => (await call('GET', `/waybills/day-summary?branchId=${SH01.id}&date=${date}`)).body;
+const summaryOf = async (call, date = DAY) =>
+  (await call('GET', `/waybills/day-summary?branchId=${SH01.id}&date=${date}`)).body;
 
 // The arithmetic here is written out on purpose, and shares nothing with the domain's or the server's.
 const sum = (rows, centsOf) => rows.reduce((total, row) => total + centsOf(row), 0);
@@ -27,7 +28,9 @@ const takings = (rows) => ({
   onReceiptCents: sum(rows, under('onReceipt')),
 });
 const owed = (direction, counterparty) => (row) =>
-  sum(row.ledgerLines, (line) => (line.direction === direction && line.counterparty === counterparty ? line.amountCents : 0));
+  sum(row.ledgerLines, (line) =>
+    line.direction === direction && line.counterparty === counterparty ? line.amountCents : 0,
+  );
 const ledger = (rows, direction) =>
   [...new Set(rows.flatMap((row) => row.ledgerLines.map((line) => line.counterparty)))]
     .map((counterparty) => ({
@@ -50,9 +53,14 @@ test('a day of 1,000 random waybills equals an independent sum, and each figure 
   const { supervisor } = calls;
   const rows = await Promise.all(
     fc.sample(story, { seed: 4, numRuns: 1_000 }).map(async ({ charges, repriced, clerk, fate }) => {
-      const state = { status: fate === 'draft' ? 'draft' : 'submitted', submittedOn: fate === 'another day' ? '2025-03-15' : DAY };
+      const state = {
+        status: fate === 'draft' ? 'draft' : 'submitted',
+        submittedOn: fate === 'another day' ? '2025-03-15' : DAY,
+      };
       const input = { ...charges, ...state, date: DAY };
-      const saved = await (fate === 'another branch' ? addWaybill(supervisor, input, HZ01) : addWaybill(calls[clerk], input));
+      const saved = await (fate === 'another branch'
+        ? addWaybill(supervisor, input, HZ01)
+        : addWaybill(calls[clerk], input));
       if (repriced) await supervisor('PUT', `/waybills/${saved.id}`, { ...saved, ...repriced });
       if (fate === 'voided') await supervisor('POST', `/waybills/${saved.id}/void`, { reason: 'Cancelled' });
       return { ...(repriced ?? charges), id: saved.id, user: USERS[clerk], fate };
@@ -93,7 +101,10 @@ test('a day of 1,000 random waybills equals an independent sum, and each figure 
   };
   const idsOf = (waybills) => waybills.map(({ id }) => id).sort();
   for (const [figure, expected] of Object.entries(figures)) {
-    const listed = await walk(supervisor, `/waybills/day-waybills?branchId=${SH01.id}&date=${DAY}&limit=200&figure=${figure}`);
+    const listed = await walk(
+      supervisor,
+      `/waybills/day-waybills?branchId=${SH01.id}&date=${DAY}&limit=200&figure=${figure}`,
+    );
     expect(idsOf(listed), figure).toEqual(idsOf(expected));
   }
 });
@@ -103,6 +114,9 @@ test('editing a waybill’s date moves no cash between days or clerks', async ()
   const supervisor = await server.as('supervisor');
   const waybill = await addWaybill(await server.as('clerk'), { submittedOn: DAY, freightCents: 9_999_999_999 });
   await supervisor('PUT', `/waybills/${waybill.id}`, { ...waybill, date: '2025-03-20', submittedOn: '2025-03-20' });
-  expect(await summaryOf(supervisor)).toMatchObject({ dueNowCents: 9_999_999_999, byClerk: [{ userId: USERS.clerk.id }] });
+  expect(await summaryOf(supervisor)).toMatchObject({
+    dueNowCents: 9_999_999_999,
+    byClerk: [{ userId: USERS.clerk.id }],
+  });
   expect(await summaryOf(supervisor, '2025-03-20')).toMatchObject({ count: 0, totalCents: 0, byClerk: [] });
 });

@@ -46,8 +46,18 @@ describe('the next number', () => {
   test('counts by branch and date, today by default, and skips those in use', async () => {
     const clerk = await (await serverForTest({ now: () => localNoon(DATE).getTime() })).as('clerk');
     await addWaybill(clerk, { number: 'sh01250314-0002' });
-    const answers = [await next(clerk), await next(clerk, SH01, ''), await next(clerk, HZ01), await next(clerk, SH01, '2025-03-15')];
-    expect(answers.map(({ number }) => number)).toEqual(['SH01250314-0001', 'SH01250314-0003', 'HZ01250314-0001', 'SH01250315-0001']);
+    const answers = [
+      await next(clerk),
+      await next(clerk, SH01, ''),
+      await next(clerk, HZ01),
+      await next(clerk, SH01, '2025-03-15'),
+    ];
+    expect(answers.map(({ number }) => number)).toEqual([
+      'SH01250314-0001',
+      'SH01250314-0003',
+      'HZ01250314-0001',
+      'SH01250315-0001',
+    ]);
   });
 
   test('differs for fifty simultaneous requests to two servers', async () => {
@@ -61,7 +71,10 @@ describe('the next number', () => {
     const counter = { branchId: SH01.id, date: DATE, lastSequence: LAST_SERVER_SEQUENCE - 1 };
     await server.db.write(({ sql }) => sql.insertInto('numberCounters').values(counter).execute());
     const clerk = await server.as('clerk');
-    expect([await next(clerk), await next(clerk)]).toMatchObject([{ number: 'SH01250314-4999' }, { code: 'numbers_exhausted' }]);
+    expect([await next(clerk), await next(clerk)]).toMatchObject([
+      { number: 'SH01250314-4999' },
+      { code: 'numbers_exhausted' },
+    ]);
   });
 });
 
@@ -69,7 +82,12 @@ describe('a lease', () => {
   test('covers fourteen dates, and keeps its block when renewed', async () => {
     const clerk = await (await serverForTest()).as('clerk');
     await lease(clerk, 'desk', '2025-03-01');
-    expect(await lease(clerk, 'phone')).toEqual({ branchId: SH01.id, block: 1, firstDate: DATE, lastDate: '2025-03-27' });
+    expect(await lease(clerk, 'phone')).toEqual({
+      branchId: SH01.id,
+      block: 1,
+      firstDate: DATE,
+      lastDate: '2025-03-27',
+    });
     expect(await lease(clerk, 'phone', '2025-03-20')).toMatchObject({ block: 1, lastDate: '2025-04-02' });
   });
 
@@ -93,10 +111,14 @@ describe('a lease', () => {
     const calls = await Promise.all((await twoServers()).map((server) => server.as('clerk')));
     const asks = fc.sample(fc.tuple(fc.nat(9), fc.nat(60)), { seed: 1, numRuns: 120 });
     const leases = await Promise.all(
-      asks.map(async ([device, day]) => ({ device, ...(await lease(calls[day % 2], `d${device}`, addDays(DATE, day))) })),
+      asks.map(async ([device, day]) => ({
+        device,
+        ...(await lease(calls[day % 2], `d${device}`, addDays(DATE, day))),
+      })),
     );
     expect(leases.every(({ block }) => block < BLOCK_COUNT)).toBe(true);
-    const clashes = (a) => (b) => a.device !== b.device && a.block === b.block && a.firstDate <= b.lastDate && b.firstDate <= a.lastDate;
+    const clashes = (a) => (b) =>
+      a.device !== b.device && a.block === b.block && a.firstDate <= b.lastDate && b.firstDate <= a.lastDate;
     expect(leases.filter((held) => leases.some(clashes(held)))).toEqual([]);
   });
 });

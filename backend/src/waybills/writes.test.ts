@@ -80,7 +80,9 @@ describe('a save', () => {
   test('wins only once among racers on two servers', async () => {
     const calls = await Promise.all((await twoServers()).map((server) => server.as('clerk')));
     const waybill = await addWaybill(calls[0]);
-    const racers = Array.from({ length: 10 }, (_, turn) => edit(calls[turn % 2], waybill, { remarks: `Racer ${turn}` }));
+    const racers = Array.from({ length: 10 }, (_, turn) =>
+      edit(calls[turn % 2], waybill, { remarks: `Racer ${turn}` }),
+    );
     const statuses = (await Promise.all(racers)).map(({ status }) => status);
     expect(statuses.sort()).toEqual([200, ...Array(9).fill(409)]);
   });
@@ -100,7 +102,11 @@ describe('an idempotency key', () => {
     const { clerk, supervisor } = await start();
     const [one, other] = [await addWaybill(clerk), await addWaybill(clerk)];
     await supervisor('POST', `${pathOf(one)}/prints`, {}, 'key');
-    for (const [path, body] of [[`${pathOf(one)}/void`, {}], [`${pathOf(other)}/prints`, {}], [`${pathOf(one)}/prints`, { copies: 2 }]]) {
+    for (const [path, body] of [
+      [`${pathOf(one)}/void`, {}],
+      [`${pathOf(other)}/prints`, {}],
+      [`${pathOf(one)}/prints`, { copies: 2 }],
+    ]) {
       expect((await supervisor('POST', path, body, 'key')).body.fields).toHaveProperty('idempotency-key');
     }
     expect((await clerk('POST', `${pathOf(one)}/prints`, {}, 'key')).body.printCount).toBe(2);
@@ -116,7 +122,9 @@ describe('an idempotency key', () => {
   test('sent to two servers at once does its write once', async () => {
     const calls = await Promise.all((await twoServers()).map((server) => server.as('clerk')));
     const waybill = await addWaybill(calls[0]);
-    const prints = Array.from({ length: 10 }, (_, turn) => calls[turn % 2]('POST', `${pathOf(waybill)}/prints`, {}, 'key'));
+    const prints = Array.from({ length: 10 }, (_, turn) =>
+      calls[turn % 2]('POST', `${pathOf(waybill)}/prints`, {}, 'key'),
+    );
     for (const { body } of await Promise.all(prints)) expect(body).toMatchObject({ printCount: 1, version: 1 });
     expect(await historyOf(calls[1], waybill)).toHaveLength(2);
   });

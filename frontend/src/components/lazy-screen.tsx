@@ -20,7 +20,13 @@ export function lazyScreen<Props extends object>(load: () => Promise<ComponentTy
 
     if (state === null) return <LoadingState />;
     if (state !== 'failed') return <state.Screen {...props} />;
-    return <ErrorState title="Couldn’t load this screen" message="Check the connection and try again." onRetry={() => setState(null)} />;
+    return (
+      <ErrorState
+        title="Couldn’t load this screen"
+        message="Check the connection and try again."
+        onRetry={() => setState(null)}
+      />
+    );
   }
 
   return Object.assign(Lazy, { preload: () => void fetchScreen().catch(() => undefined) });

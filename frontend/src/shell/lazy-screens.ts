@@ -23,7 +23,17 @@ const PRELOAD_AFTER_MS = 200;
 /** Fetches the other screens once the first is painted, so that they open at once, and also after the Wi-Fi has gone. */
 export function usePreloadedScreens(): void {
   useEffect(() => {
-    const screens = [NewWaybillScreen, StoredWaybillScreen, WaybillEditor, SettingsScreen, PartiesScreen, PartyScreen, SummaryScreen, FigureScreen, SignInScreen];
+    const screens = [
+      NewWaybillScreen,
+      StoredWaybillScreen,
+      WaybillEditor,
+      SettingsScreen,
+      PartiesScreen,
+      PartyScreen,
+      SummaryScreen,
+      FigureScreen,
+      SignInScreen,
+    ];
     let timer: ReturnType<typeof setTimeout> | undefined;
     const frame = requestAnimationFrame(() => {
       timer = setTimeout(() => screens.forEach((screen) => screen.preload()), PRELOAD_AFTER_MS);

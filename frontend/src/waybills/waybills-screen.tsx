@@ -32,7 +32,7 @@ function Panes({ branchId }: { branchId: string }): ReactElement {
         </View>
         {desk.paneId ? (
           <View testID={waybillIds.pane} style={fill}>
-                          <WaybillEditor key={desk.paneId} waybillId={desk.paneId} embedded onClosed={desk.closePane} />
+            <WaybillEditor key={desk.paneId} waybillId={desk.paneId} embedded onClosed={desk.closePane} />
           </View>
         ) : (
           wide && (
