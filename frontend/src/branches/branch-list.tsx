@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { branchIds } from '@/constants/test-ids/branches';
+import { List } from '@/src/components/list';
 import { SearchBar } from '@/src/components/search-bar';
 import { EmptyState } from '@/src/components/states';
 import { Text } from '@/src/components/text';
 import { useAppSelector, useCurrentBranch, useWorkspace } from '@/src/hooks/workspace';
-import { ListCell } from '@/src/platform/list-cell';
 import { selectCitiesById } from '@/src/store/select-directory';
 import { space } from '@/src/theme';
 
@@ -42,8 +41,7 @@ export function BranchList({ onChoose, header, footer }: Props): ReactElement {
           style={styles.search}
         />
       )}
-      <FlashList
-        CellRendererComponent={ListCell}
+      <List
         data={branchChoices({ branches, organizations, cities, recentIds }, typed)}
         keyExtractor={(choice, index) => (choice.kind === 'branch' ? choice.branch.id : String(index))}
         getItemType={({ kind }) => kind}
@@ -61,9 +59,6 @@ export function BranchList({ onChoose, header, footer }: Props): ReactElement {
           <EmptyState icon="search" title="No branch matches" hint="Try part of its name, code or city." />
         }
         ListFooterComponent={footer}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
     </>

@@ -1,12 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { partyIds } from '@/constants/test-ids/parties';
 import { FLOATING_CLEARANCE } from '@/src/components/floating-button';
+import { List, type ListRef } from '@/src/components/list';
 import { EmptyState, ErrorState, LoadingState } from '@/src/components/states';
 import { useAppSelector, useWorkspace } from '@/src/hooks/workspace';
-import { ListCell } from '@/src/platform/list-cell';
 import type { PartyView } from '@/src/store/party-view';
 import { filterParties, selectParties, selectPartyShelf, type PartyFilter } from '@/src/store/select-parties';
 import { space } from '@/src/theme';
@@ -27,19 +26,15 @@ export function PartyList({ orgId, q, type }: PartyFilter & { orgId: string }): 
   const found = filterParties(views, { q, type }, rows);
   const [pulled, setPulled] = useState(false);
 
-  const list = useRef<FlashListRef<PartyView>>(null);
+  const list = useRef<ListRef<PartyView>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [q, type]);
 
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <List
       ref={list}
       testID={partyIds.list}
       data={found}
       renderItem={renderRow}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListEmptyComponent={<NoParties orgId={orgId} filtered={views.length > 0} />}
       onEndReached={() => found.length === rows && setScrolled({ q, type, rows: rows + PAGE_ROWS })}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { DAY_FIGURES, formatDate, type Waybill } from '@waybills/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,10 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { summaryIds } from '@/constants/test-ids/summary';
 import { column } from '@/src/components/form-scroll';
 import { Header } from '@/src/components/header';
+import { List } from '@/src/components/list';
 import { fill } from '@/src/components/row';
 import { Screen } from '@/src/components/screen';
 import { EmptyState } from '@/src/components/states';
-import { ListCell } from '@/src/platform/list-cell';
 import { WhileFocused } from '@/src/platform/while-focused';
 import { space } from '@/src/theme';
 import { WaybillRow } from '@/src/waybills/waybill-row';
@@ -51,13 +50,11 @@ export function FigureScreen(): ReactElement {
         </View>
         {read.value && (
           <WhileFocused>
-            <FlashList
-              CellRendererComponent={ListCell}
+            <List
               data={read.value.items}
               renderItem={rowOf}
               keyExtractor={({ id }) => id}
               onEndReached={loadMore}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={{ paddingBottom: bottom + space.lg }}
               ListEmptyComponent={
                 <EmptyState

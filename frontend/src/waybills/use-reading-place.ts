@@ -1,6 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
 
+import type { ListRef } from '@/src/components/list';
 import type { WaybillFilter } from '@/src/store/select-waybills';
 import type { WaybillView } from '@/src/store/waybill-view';
 
@@ -12,8 +12,8 @@ export function useReadingPlace(
   branchId: string,
   filter: WaybillFilter,
   rows: readonly WaybillView[],
-): RefObject<FlashListRef<WaybillView> | null> {
-  const scroller = useRef<FlashListRef<WaybillView>>(null);
+): RefObject<ListRef<WaybillView> | null> {
+  const scroller = useRef<ListRef<WaybillView>>(null);
   const newestId = useRef<string | undefined>(undefined);
 
   useLayoutEffect(() => {

@@ -1,17 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { pickerIds } from '@/constants/test-ids/editor';
 import { Icon } from '@/src/components/icon';
+import { List } from '@/src/components/list';
 import { fill } from '@/src/components/row';
 import { SearchBar } from '@/src/components/search-bar';
 import { Sheet } from '@/src/components/sheet';
 import { EmptyState } from '@/src/components/states';
 import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
-import { ListCell } from '@/src/platform/list-cell';
 import { KeyboardAvoidingView } from '@/src/platform/keyboard';
 import { useFocusReturn } from '@/src/platform/use-focus-return';
 import { colors, space } from '@/src/theme';
@@ -52,11 +51,8 @@ export function PickerSheet<Item>(props: Props<Item>): ReactElement {
         {creator?.(typed.trim())}
       </View>
       <KeyboardAvoidingView behavior="padding" style={fill}>
-        <FlashList
-          CellRendererComponent={ListCell}
+        <List
           data={items}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: bottom + space.lg }}
           ListEmptyComponent={<EmptyState icon="search" title="Nothing matches" hint={emptyHint} />}
           renderItem={({ item, index }) => <Option {...describe(item)} at={index} onPress={() => onPick(item)} />}

@@ -1,0 +1,30 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { Platform } from 'react-native';
+
+import { ListCell } from '@/src/platform/list-cell';
+
+export type ListRef<Item> = FlashListRef<Item>;
+
+/** A phone's default. A browser's is twice as far, which makes every change of rows half as dear again. */
+const DRAWN_AHEAD = 250;
+
+/** Holding the visible rows in place would put a new first row above the screen. */
+const NOT_HELD = { disabled: true };
+
+/** A browser cannot tell a drag from a list that jumps to its top, and would drop a search field's focus mid-word. */
+const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+/** A recycling list whose rows can be tapped while the keyboard is open. */
+export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<ListRef<Item>> }): ReactElement {
+  return (
+    <FlashList
+      CellRendererComponent={ListCell}
+      drawDistance={DRAWN_AHEAD}
+      maintainVisibleContentPosition={NOT_HELD}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_KEYBOARD}
+      {...props}
+    />
+  );
+}
