@@ -39,7 +39,7 @@ async function signIn(user, branchCode) {
   await session.signIn(device.defaultServerUrl, { email: `${user}@demo.test`, password: SAMPLE_PASSWORD });
   const { workspace } = session.state();
   await workspace.branches.refresh();
-  await workspace.branches.choose(
+  void workspace.branches.choose(
     workspace.store.getState().directory.branches.find(({ code }) => code === branchCode).id,
   );
   await jest.advanceTimersByTimeAsync(1_000);

@@ -1,21 +1,16 @@
 import { useEffect, useState } from 'react';
 
+import { afterPaint } from '@/src/platform/after-paint';
+
 /**
  * Follows a value one frame behind, so that a typed letter is painted before the sums and suggestions that it changes.
- * It is for showing only: whatever saves or decides reads the form itself.
+ * It is for showing only: whatever saves or decides reads the form itself. `first` is for the first frame.
  */
-export function useAfterPaint<Value>(value: Value): Value {
-  const [shown, setShown] = useState(value);
+export function useAfterPaint<Value>(value: Value, first = value): Value {
+  const [shown, setShown] = useState(first);
 
   useEffect(() => {
-    if (value === shown) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    // A frame's callback runs just before its paint, and a timer set there just after.
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setShown(value))));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    if (value !== shown) return afterPaint(() => setShown(value));
   }, [value, shown]);
 
   return shown;

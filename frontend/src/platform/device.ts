@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState, Platform } from 'react-native';
 
 import { createHttpClient } from '../api/http-client';
+import { afterPaint } from './after-paint';
 import { newId } from './new-id';
 import type { Device } from './ports';
 import { storage } from './storage';
@@ -16,6 +17,7 @@ export const device: Device = {
   storage,
   vault,
   newId,
+  afterPaint,
   connect: createHttpClient,
   defaultServerUrl: process.env.EXPO_PUBLIC_API_URL || (isWeb ? location.origin : ''),
   // A browser applies its own rule: a page served over HTTPS cannot call plain HTTP.

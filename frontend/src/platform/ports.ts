@@ -41,6 +41,8 @@ export type Device = {
   newId(): string;
   /** Returns the way to stop. */
   listen(listener: (event: DeviceEvent) => void): () => void;
+  /** Runs once the next frame is on screen. A device without a screen leaves it out. */
+  afterPaint?(run: () => void): void;
   defaultServerUrl: string;
   allowsPlainHttp: boolean;
 };

@@ -4,7 +4,7 @@ import { selectCurrentBranch } from '../store/select-directory';
 import { trimWaybills } from '../store/shelves';
 import type { RefreshParties } from './address-book';
 import type { Cache } from './cache';
-import { within, type Context } from './context';
+import { painted, within, type Context } from './context';
 import type { Load } from './loads';
 import type { WaybillList } from './waybill-list';
 
@@ -44,6 +44,7 @@ export function createBranches(
     const left = selectCurrentBranch(store.getState());
     store.dispatch(preferencesSlice.actions.branchChosen(branchId));
     if (left && left.id !== branchId) void cache.waybills.change(left.id, trimWaybills);
+    await Promise.all([cache.waybills.open(branchId), painted(device)]);
     await Promise.all([refreshCurrent(), cache.prune()]);
   }
 

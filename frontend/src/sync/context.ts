@@ -26,6 +26,11 @@ export function within<Value>(clock: Clock, ms: number, promise: Promise<Value>,
   });
 }
 
+/** Lets what the device holds be shown before the server is asked for more. */
+export function painted({ afterPaint }: Device): Promise<void> {
+  return new Promise((resolve) => (afterPaint ? afterPaint(resolve) : resolve()));
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

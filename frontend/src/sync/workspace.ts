@@ -11,7 +11,7 @@ import { createAddressBook } from './address-book';
 import { createBranches, type Branches } from './branches';
 import { createCache } from './cache';
 import { watchConnection } from './connection';
-import type { Context } from './context';
+import { painted, type Context } from './context';
 import { createLoads } from './loads';
 import { createNumbers, type Numbers } from './numbers';
 import { createOpenForms, type OpenForms } from './open-forms';
@@ -114,7 +114,7 @@ export async function openWorkspace(
   const stopWatching = device.storage.watch((key) => void onOtherTabWrite(key).catch(() => undefined));
   await Promise.all([queue.restore(work.queues), current && cache.waybills.open(current.id)]);
   const stopListening = device.listen((event) => void onDeviceEvent[event]());
-  void syncNow();
+  void painted(device).then(() => (closed ? undefined : syncNow()));
 
   return {
     user,
