@@ -49,7 +49,7 @@ export function ListHeader({ branchId, desk, onRefresh }: Props): ReactElement {
         <ListAge branchId={branchId} onRefresh={onRefresh} />
       </Row>
       <SyncBanner />
-      <WaybillSearch key={desk.fills} q={desk.filter.q} onChange={desk.type} onScanned={findByCode} />
+      <WaybillSearch fills={desk.fills} q={desk.filter.q} onChange={desk.type} onScanned={findByCode} />
       <FilterChips label="Status" options={STATUS_CHOICES} value={desk.filter.status} onChange={desk.showStatus} />
     </View>
   );

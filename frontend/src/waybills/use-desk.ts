@@ -45,22 +45,21 @@ export function useDesk(branchId: string): Desk {
     else router.navigate(`/waybill/${id}`);
   }
 
-  return {
-    filter: held.filter,
-    fills: held.fills,
-    paneId,
-    openIn,
-    type: (q) => setHeld((was) => ({ ...was, filter: { ...was.filter, q } })),
-    fill: (q) => setHeld((was) => ({ ...was, filter: { q, status: null }, fills: was.fills + 1 })),
-    showStatus: (status) => setHeld((was) => ({ ...was, filter: { ...was.filter, status } })),
-    closePane: () => setPane(null),
-    async open(id) {
-      if (id !== paneId && (await mayLeave())) openIn(branchId, id);
-    },
-    async start(repeatId) {
-      if (!(await mayLeave())) return;
-      setPane(null);
-      router.navigate(repeatId ? `/waybill/new?repeat=${repeatId}` : '/waybill/new');
-    },
-  };
+  async function open(id: string): Promise<void> {
+    if (id !== paneId && (await mayLeave())) openIn(branchId, id);
+  }
+
+  async function start(repeatId?: string): Promise<void> {
+    if (!(await mayLeave())) return;
+    setPane(null);
+    router.navigate(repeatId ? `/waybill/new?repeat=${repeatId}` : '/waybill/new');
+  }
+
+  // Made apart from the object, each keeps its identity when the filter changes, and rows and chips are not redrawn.
+  const type: Desk['type'] = (q) => setHeld((was) => ({ ...was, filter: { ...was.filter, q } }));
+  const fill: Desk['fill'] = (q) => setHeld((was) => ({ ...was, filter: { q, status: null }, fills: was.fills + 1 }));
+  const showStatus: Desk['showStatus'] = (status) => setHeld((was) => ({ ...was, filter: { ...was.filter, status } }));
+  const closePane = (): void => setPane(null);
+
+  return { filter: held.filter, fills: held.fills, paneId, type, fill, showStatus, open, openIn, start, closePane };
 }

@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { waybillIds } from '@/constants/test-ids/waybills';
 import { LostBranchNotice } from '@/src/branches/lost-branch-notice';
 import { FLOATING_CLEARANCE, FloatingButton } from '@/src/components/floating-button';
+import { List } from '@/src/components/list';
 import { Notice } from '@/src/components/notice';
 import { fill } from '@/src/components/row';
 import { useIsOffline, useWorkspace } from '@/src/hooks/workspace';
-import { ListCell } from '@/src/platform/list-cell';
 import type { WaybillView } from '@/src/store/waybill-view';
 import { colors, space } from '@/src/theme';
 
@@ -17,6 +16,7 @@ import { ListEnd } from './list-end';
 import { ListHeader } from './list-header';
 import { UnsavedForms } from './unsaved-forms';
 import type { Desk } from './use-desk';
+import { useFirstScreenful } from './use-first-screenful';
 import { useReadingPlace } from './use-reading-place';
 import { useWaybillRows } from './use-waybill-rows';
 import { WaybillRow } from './waybill-row';
@@ -26,6 +26,7 @@ export function WaybillList({ branchId, desk }: { branchId: string; desk: Desk }
   const offline = useIsOffline();
   const { filter, paneId, open, start } = desk;
   const list = useWaybillRows(branchId, filter);
+  const rows = useFirstScreenful(branchId, list.rows);
   const scroller = useReadingPlace(branchId, filter, list.rows);
   const [pulled, setPulled] = useState(false);
 
@@ -44,11 +45,10 @@ export function WaybillList({ branchId, desk }: { branchId: string; desk: Desk }
       <ListHeader branchId={branchId} desk={desk} onRefresh={refresh} />
       {/* Before the rows, so that a keyboard or screen reader reaches it without passing them all. */}
       <FloatingButton label="New waybill" onPress={start} testID={waybillIds.add} />
-      <FlashList
-        CellRendererComponent={ListCell}
+      <List
         ref={scroller}
         testID={waybillIds.list}
-        data={list.rows}
+        data={rows}
         keyExtractor={idOf}
         renderItem={({ item }) => (
           <WaybillRow view={item} selected={item.waybill.id === paneId} onOpen={open} onRepeat={start} />
@@ -71,7 +71,7 @@ export function WaybillList({ branchId, desk }: { branchId: string; desk: Desk }
           </>
         }
         ListFooterComponent={<ListEnd branchId={branchId} list={list} onRetry={refresh} />}
-        onEndReached={list.loadMore}
+        onEndReached={rows === list.rows ? list.loadMore : undefined}
         onEndReachedThreshold={3}
         refreshControl={
           <RefreshControl
@@ -82,9 +82,6 @@ export function WaybillList({ branchId, desk }: { branchId: string; desk: Desk }
             progressBackgroundColor={colors.raised}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
     </View>

@@ -29,7 +29,7 @@ function syncMark({ unsynced, attention }: WaybillView): { icon: IconName; tone:
   return { icon: 'arrow-forward', tone: 'green' };
 }
 
-/** It brings the page's side margins and the gap below it. */
+/** Fills a list's cell. It brings the page's side margins and the gap below it. */
 export const WaybillRow = memo(function WaybillRow({ view, selected, onOpen, onRepeat }: Props): ReactElement {
   const { id, number, date, status, totalCents, consigneeName, originCityId, destCityId, submittedOn } = view.waybill;
   const cities = useAppSelector(selectCitiesById);
@@ -38,7 +38,7 @@ export const WaybillRow = memo(function WaybillRow({ view, selected, onOpen, onR
   const repeatable = onRepeat && submittedOn !== null;
 
   return (
-    <View style={styles.place}>
+    <>
       <Tap
         aria-current={selected}
         onPress={() => onOpen(id)}
@@ -87,13 +87,20 @@ export const WaybillRow = memo(function WaybillRow({ view, selected, onOpen, onR
           </Text>
         </Tap>
       )}
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  place: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, borderRadius: radius.row },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    padding: space.md,
+    borderRadius: radius.row,
+  },
   top: { flexDirection: 'row', gap: space.sm },
   struck: { textDecorationLine: 'line-through' },
   route: { marginTop: 2, fontSize: 13, lineHeight: 18 },

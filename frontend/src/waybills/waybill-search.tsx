@@ -1,28 +1,29 @@
 import { LIMITS } from '@waybills/domain';
-import { startTransition, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { waybillIds } from '@/constants/test-ids/waybills';
 import { SearchBar } from '@/src/components/search-bar';
+import { useAfterPaint } from '@/src/hooks/use-after-paint';
 import { ScanButton } from '@/src/scanner/scan-button';
 import { space } from '@/src/theme';
 
 import type { FindByCode } from './use-find-by-code';
 
-/** Too short to notice, and long enough for the typed letter to be painted before the list is redrawn. */
-const LIST_FOLLOWS_MS = 60;
+type Props = { q: string; fills: number; onChange(q: string): void; onScanned: FindByCode };
 
-type Props = { q: string; onChange(q: string): void; onScanned: FindByCode };
-
-/** It holds the typed text itself, so that a keystroke redraws the field alone. Give it a new key to set the text. */
-export function WaybillSearch({ q, onChange, onScanned }: Props): ReactElement {
+/** It holds the typed text itself, so that a keystroke redraws the field alone. When `fills` rises it takes `q`. */
+export function WaybillSearch({ q, fills, onChange, onScanned }: Props): ReactElement {
   const [typed, setTyped] = useState(q);
-  const tell = useEffectEvent(() => typed !== q && startTransition(() => onChange(typed)));
+  const [taken, setTaken] = useState(fills);
+  if (taken !== fills) {
+    setTaken(fills);
+    setTyped(q);
+  }
 
-  useEffect(() => {
-    const timer = setTimeout(tell, LIST_FOLLOWS_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const painted = useAfterPaint(typed);
+  const tell = useEffectEvent(() => painted === typed && painted !== q && onChange(painted));
+  useEffect(() => void tell(), [painted, typed]);
 
   return (
     <SearchBar
