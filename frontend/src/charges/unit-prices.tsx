@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 
 import { chargeIds } from '@/constants/test-ids/charges';
 import { Text } from '@/src/components/text';
-import { useAfterPaint } from '@/src/hooks/use-after-paint';
 import { useWaybillForm } from '@/src/editor/form/use-field';
 
 function priceWords([typedFreight, lines]: readonly [string, WaybillForm['cargoLines']]): string {
@@ -18,7 +17,7 @@ function priceWords([typedFreight, lines]: readonly [string, WaybillForm['cargoL
 /** What the freight comes to for each kg, m³ and package, so that a slipped digit shows. */
 export function UnitPrices(): ReactElement {
   const { control } = useWaybillForm();
-  const words = useAfterPaint(useWatch({ control, name: ['freightCents', 'cargoLines'], compute: priceWords }));
+  const words = useWatch({ control, name: ['freightCents', 'cargoLines'], compute: priceWords });
   return (
     <Text variant="caption" color={words ? 'blue' : 'faint'} testID={chargeIds.unitPrices}>
       {words || 'The price per kg, m³ and package shows here'}

@@ -2,7 +2,6 @@ import { CHARGE_FIELDS, typedCharges, type Charges, type WaybillForm } from '@wa
 import { useWatch } from 'react-hook-form';
 
 import { useEditor } from '@/src/editor/form/editor-context';
-import { useAfterPaint } from '@/src/hooks/use-after-paint';
 import { useWaybillForm } from '@/src/editor/form/use-field';
 
 /** The ledger's words are left out, so that typing them redraws no sum. */
@@ -18,7 +17,7 @@ function amountsOf(form: WaybillForm): Charges | null {
 /** The charges as typed, or null while an amount cannot be read. It redraws its caller only when one changes. */
 export function useCharges(): Charges | null {
   const { control, getValues } = useWaybillForm();
-  return useAfterPaint(useWatch({ control, name: CHARGE_FIELDS, compute: () => amountsOf(getValues()) }));
+  return useWatch({ control, name: CHARGE_FIELDS, compute: () => amountsOf(getValues()) });
 }
 
 export function useChargesReadOnly(): boolean {

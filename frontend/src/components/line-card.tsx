@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { restsOffScreen } from '@/src/platform/off-screen';
 import { radius, size, space, tones, type Tone } from '@/src/theme';
 
 import { IconButton } from './icon-button';
@@ -21,7 +22,7 @@ type Props = {
 /** One of a form's repeating lines. */
 export function LineCard({ title, tone = 'green', onRemove, removeTestID, testID, children }: Props): ReactElement {
   return (
-    <View role="group" aria-label={title} testID={testID} style={[styles.card, washes.neutral]}>
+    <View role="group" aria-label={title} testID={testID} style={[styles.card, washes.neutral, restsOffScreen]}>
       <Text variant="section" color={tones[tone].ink} numberOfLines={1} style={styles.title}>
         {title}
       </Text>

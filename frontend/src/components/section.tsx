@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { restsOffScreen } from '@/src/platform/off-screen';
 import { space } from '@/src/theme';
 
 import { Badge } from './badge';
@@ -19,7 +20,7 @@ type Props = ViewProps & {
 
 export function Section({ title, number, aside, bare, children, style, ...rest }: Props): ReactElement {
   return (
-    <View {...rest} style={[styles.section, style]}>
+    <View {...rest} style={[styles.section, restsOffScreen, style]}>
       <View style={styles.head}>
         {number !== undefined && <Badge text={String(number)} size={24} />}
         <Text variant="section" heading={2} style={styles.title}>

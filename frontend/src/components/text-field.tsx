@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
-import { framedInput, InputFrame } from '@/src/platform/input-frame';
+import { Input } from '@/src/platform/input';
 import { colors, size, space, type } from '@/src/theme';
 
 import { Field, fieldBox, type FieldProps } from './field';
@@ -24,35 +24,27 @@ export function TextField(props: TextFieldProps): ReactElement {
     <Field label={label} hideLabel={hideLabel} error={error} hint={hint} testID={input.testID} style={style}>
       <View style={[fieldBox({ focused, invalid: !!error, readOnly: input.readOnly }), boxStyle]}>
         {leading}
-        <InputFrame>
-          <TextInput
-            aria-label={label}
-            aria-invalid={!!error}
-            accessibilityHint={error ?? hint ?? undefined}
-            autoComplete="off"
-            autoCorrect={false}
-            keyboardAppearance="dark"
-            placeholderTextColor={colors.faint}
-            selectionColor={colors.fieldOutline}
-            cursorColor={colors.green}
-            {...input}
-            onFocus={(event) => {
-              setFocused(true);
-              input.onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setFocused(false);
-              input.onBlur?.(event);
-            }}
-            style={[
-              framedInput,
-              styles.input,
-              input.multiline && styles.multiline,
-              input.readOnly && styles.readOnly,
-              inputStyle,
-            ]}
-          />
-        </InputFrame>
+        <Input
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={error ?? hint ?? undefined}
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.faint}
+          selectionColor={colors.fieldOutline}
+          cursorColor={colors.green}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline, input.readOnly && styles.readOnly, inputStyle]}
+        />
         {accessory}
       </View>
     </Field>

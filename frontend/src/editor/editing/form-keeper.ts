@@ -25,8 +25,8 @@ export type FormKeeper = Unsaved & {
   watch(): () => void;
 };
 
-/** Late enough to stay out of the keystroke's frame. */
-const KEEP_AFTER_MS = 80;
+/** The most typing that a crash can cost. Leaving the form or the app writes at once. */
+const KEEP_AFTER_MS = 200;
 
 export function createFormKeeper({ forms, store }: Workspace, form: Form, opening: Opening): FormKeeper {
   let { base, clean } = opening;

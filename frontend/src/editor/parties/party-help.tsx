@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import { editorIds } from '@/constants/test-ids/editor';
 import { fill, Row } from '@/src/components/row';
-import { useSlot } from '@/src/components/slot';
 import { Text } from '@/src/components/text';
 import { useLastShipment } from '@/src/hooks/use-last-shipment';
 import { useAppSelector } from '@/src/hooks/workspace';
@@ -14,7 +13,6 @@ import { selectCitiesById } from '@/src/store/select-directory';
 import { useEditor } from '../form/editor-context';
 import type { Suggestion, SuggestionKeys } from '../form/suggestion-keys';
 import { SuggestionStrip } from '../form/suggestion-strip';
-import { useAfterPaint } from '@/src/hooks/use-after-paint';
 import { describeParty, findParties, selectIsInBook } from './known-parties';
 import type { PartyFiller } from './party-filler';
 import { SavePartyButton } from './save-party-button';
@@ -29,16 +27,9 @@ type Props = { type: PartyType; filler: PartyFiller; keys: SuggestionKeys };
  * the consignor's last shipment. It is always there, so that nothing below it moves.
  */
 export function PartyHelp({ type, filler, keys }: Props): ReactElement {
-  const typed = useWatch<WaybillForm, [`${PartyType}Id`, `${PartyType}Name`, `${PartyType}Phone`]>({
+  const [id, name, phone] = useWatch<WaybillForm, [`${PartyType}Id`, `${PartyType}Name`, `${PartyType}Phone`]>({
     name: [`${type}Id`, `${type}Name`, `${type}Phone`],
   });
-  const painted = useAfterPaint(typed);
-  // Once the arrows have marked a suggestion, Enter must take one that fits all of the text.
-  const [id, name, phone] = useSlot(keys.marked) < 0 ? painted : typed;
-  return <Help type={type} filler={filler} keys={keys} id={id} name={name} phone={phone} />;
-}
-
-function Help({ type, filler, keys, id, name, phone }: Props & Record<'id' | 'name' | 'phone', string>): ReactElement {
   const { branch, role, waybillId } = useEditor();
   const cities = useAppSelector(selectCitiesById);
   const known = useKnownParties(type);

@@ -14,14 +14,11 @@ import { cargoIds } from '@/constants/test-ids/editor';
 import { Row } from '@/src/components/row';
 import { Tile } from '@/src/components/tile';
 
-import { useAfterPaint } from '@/src/hooks/use-after-paint';
-
 export function CargoSums(): ReactElement {
-  const sums = useWatch<WaybillForm, 'cargoLines', WaybillForm, Sums>({
+  const { packages, weightKg, volumeM3 } = useWatch<WaybillForm, 'cargoLines', WaybillForm, Sums>({
     name: 'cargoLines',
     compute: (lines) => sumCargo(typedCargo(lines)),
   });
-  const { packages, weightKg, volumeM3 } = useAfterPaint(sums);
   return (
     <Row wrap>
       <Tile compact caption="Packages" value={String(packages)} testID={cargoIds.sum('packages')} />

@@ -1,0 +1,22 @@
+/** The inputs whose text the app has not heard of yet, each with the call that tells it. */
+const untold = new Map<unknown, () => void>();
+
+function tellAll(): void {
+  const calls = [...untold.values()];
+  untold.clear();
+  calls.forEach((tell) => tell());
+}
+
+// Whatever the user does next must find the text in place. More letters may wait, so a scanner's burst is told once.
+for (const type of ['pointerdown', 'click', 'focusout', 'visibilitychange']) addEventListener(type, tellAll, true);
+addEventListener('keydown', ({ key }) => key?.length === 1 || tellAll(), true);
+
+export function tellAfterPaint(input: unknown, tell: () => void): void {
+  // A frame's callback runs just before its paint, and a timer set there just after.
+  if (untold.size === 0) requestAnimationFrame(() => setTimeout(tellAll));
+  untold.set(input, tell);
+}
+
+export function hasUntoldText(input: unknown): boolean {
+  return untold.has(input);
+}
