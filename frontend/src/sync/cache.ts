@@ -1,3 +1,5 @@
+import type { Party } from '@waybills/domain';
+
 import type { CacheFiles } from '../store/cache-files';
 import { isWaybill, type ServerCopy } from '../store/pending-op';
 import { selectRoleInBranch, selectRoleInOrganization } from '../store/select-directory';
@@ -19,8 +21,8 @@ import { createShelfKeeper, type ShelfKeeper } from './shelf-keeper';
 export type Cache = {
   waybills: ShelfKeeper<WaybillShelf>;
   parties: ShelfKeeper<PartyShelf>;
-  /** Files a copy under its own branch or organisation, unless a newer one is there. */
-  take(copy: ServerCopy): Promise<void>;
+  /** Files each copy under its own branch or organisation, unless a newer one is there. */
+  take(copies: readonly ServerCopy[]): Promise<void>;
   written(): Promise<unknown>;
   writeNow(): void;
   /** Drops what the user has lost access to, and the branches that they have not used lately. */
@@ -48,10 +50,18 @@ export function createCache(context: Context, files: CacheFiles): Cache {
   return {
     waybills,
     parties,
-    take: (copy) =>
-      isWaybill(copy)
-        ? waybills.change(copy.branchId, (shelf) => withWaybills(shelf, [copy]))
-        : parties.change(copy.orgId, (shelf) => withParties(shelf, [copy])),
+    async take(copies) {
+      const freshWaybills = copies.filter(isWaybill);
+      const freshParties = copies.filter((copy): copy is Party => !isWaybill(copy));
+      for (const id of new Set(freshWaybills.map(({ branchId }) => branchId))) {
+        const own = freshWaybills.filter(({ branchId }) => branchId === id);
+        await waybills.change(id, (shelf) => withWaybills(shelf, own));
+      }
+      for (const id of new Set(freshParties.map(({ orgId }) => orgId))) {
+        const own = freshParties.filter(({ orgId }) => orgId === id);
+        await parties.change(id, (shelf) => withParties(shelf, own));
+      }
+    },
     written: () => Promise.all([waybills.written(), parties.written()]),
     writeNow() {
       waybills.writeNow();

@@ -1,3 +1,4 @@
+import { createBatches } from '../platform/batches';
 import { createTurns } from '../platform/turns';
 import { EMPTY_QUEUE, recordQueueSchema, type PendingOp, type RecordQueue } from '../store/pending-op';
 import { safeUpdate } from '../store/safe-update';
@@ -24,6 +25,9 @@ export type Queue = {
   rereadMissed(): Promise<void>;
 };
 
+/** One read or change of a record on disk, which finds the record as it then stands. */
+type Visit = { recordId: string; run(): Promise<RecordQueue>; found?: Promise<RecordQueue> };
+
 /** The disk is the truth, and each change starts from it, so two tabs cannot undo each other's work. */
 export function createQueue({ device: { storage }, owner, store, clock, isClosed }: Context, cache: Cache): Queue {
   const inTurn = createTurns();
@@ -39,33 +43,51 @@ export function createQueue({ device: { storage }, owner, store, clock, isClosed
   }
 
   async function mirror(queues: Record<string, RecordQueue>): Promise<void> {
+    await cache.take(Object.values(queues).flatMap(({ answer }) => answer ?? []));
     const waiting: Record<string, RecordQueue | null> = {};
     for (const [recordId, queue] of Object.entries(queues)) {
-      if (queue.answer) await cache.take(queue.answer);
       if (queue.answer && queue.ops.length === 0) forgetWhenCached(recordId, queue).catch(() => undefined);
       waiting[recordId] = queue.ops.length > 0 ? queue : null;
     }
     store.dispatch(queueTable.put(waiting));
   }
 
-  const reread = (recordId: string): Promise<void> =>
-    inTurn(recordId, async () => {
+  /** The screens hear once of all the visits that came together. */
+  const visitTogether = createBatches<Visit>(async (visits) => {
+    const found: Record<string, RecordQueue> = {};
+    await Promise.allSettled(
+      visits.map(async (visit) => {
+        visit.found = inTurn(visit.recordId, visit.run);
+        found[visit.recordId] = await visit.found;
+      }),
+    );
+    await mirror(found);
+  });
+
+  async function visitDisk(recordId: string, run: Visit['run']): Promise<RecordQueue> {
+    const visit: Visit = { recordId, run };
+    await visitTogether(visit);
+    return visit.found!;
+  }
+
+  async function reread(recordId: string): Promise<void> {
+    await visitDisk(recordId, async () => {
       const text = await storage.get(keyOf(recordId));
-      await mirror({ [recordId]: text === null ? EMPTY_QUEUE : decode(text, recordQueueSchema) });
+      return text === null ? EMPTY_QUEUE : decode(text, recordQueueSchema);
     });
+  }
 
   return {
     restore: mirror,
 
     change: <Op extends PendingOp>(recordId: string, change: (queue: RecordQueue<Op>) => RecordQueue<Op>) =>
-      inTurn(recordId, async () => {
+      visitDisk(recordId, async () => {
         const stored = await safeUpdate(storage, keyOf(recordId), recordQueueSchema, (before) => {
           const after = change((before ?? EMPTY_QUEUE) as RecordQueue<Op>);
           return after.ops.length > 0 || after.answer ? after : null;
         });
-        await mirror({ [recordId]: stored ?? EMPTY_QUEUE });
         return stored ?? EMPTY_QUEUE;
-      }),
+      }) as Promise<RecordQueue<Op>>,
 
     reread,
 

@@ -1,8 +1,6 @@
-import { Refused } from '@waybills/domain';
-
-import type { Client } from '../api/client';
-import type { PendingOp, ServerCopy } from '../store/pending-op';
+import type { PendingOp } from '../store/pending-op';
 import { retryTable, type State } from '../store/store';
+import { ask, type Reply } from './ask';
 import { messageOf, type Context } from './context';
 import { confirmed, failed, frozenForSending, refused } from './op-steps';
 import type { Queue } from './queue';
@@ -10,8 +8,11 @@ import type { Queue } from './queue';
 /** After the last step a change waits for a manual retry or a reconnect. */
 const LADDER_MS = [5_000, 30_000, 120_000];
 
-/** How many records of a backlog travel at once. A fresh save never waits for a place. */
+/** How many requests of a backlog travel at once. A fresh save never waits for a place. */
 const LANES = 3;
+
+/** A backlog goes in runs of records that share their disk writes, and their redraw of the screen. */
+const LONGEST_RUN = 12;
 
 export type Sender = {
   /** Sends what is due, oldest first. */
@@ -20,14 +21,6 @@ export type Sender = {
   sendNow(recordId: string): void;
   restartLadder(): void;
 };
-
-function request(client: Client, op: PendingOp): Promise<ServerCopy> {
-  const version = op.base?.version ?? 0;
-  if (op.entity === 'party') return client.saveParty(op.recordId, { ...op.payload, version }, op.id);
-  if (op.op === 'upsert') return client.saveWaybill(op.recordId, { ...op.payload, version }, op.id);
-  if (op.op === 'void') return client.voidWaybill(op.recordId, { ...op.payload, version }, op.id);
-  return client.countPrint(op.recordId, op.id);
-}
 
 /** The server refuses a waybill that names a party it has not heard of, so these go first. */
 function partiesAwaited(op: PendingOp | undefined, queues: State['queue']): string[] {
@@ -40,15 +33,18 @@ function partiesAwaited(op: PendingOp | undefined, queues: State['queue']): stri
 
 export function createSender({ store, client, clock, isClosed }: Context, queue: Queue): Sender {
   const sending = new Set<string>();
+  let runs = 0;
   const timers = new Map<string, () => void>();
   /** Records whose ladder has called them, and so may go although they have a place on it. */
   const called = new Set<string>();
 
   const canSend = (): boolean => !isClosed() && store.getState().connection === 'online';
 
+  const headOf = (recordId: string): PendingOp | undefined => store.getState().queue[recordId]?.ops[0];
+
   function isDue(recordId: string): boolean {
     const { queue: queues, retries } = store.getState();
-    const head = queues[recordId]?.ops[0];
+    const head = headOf(recordId);
     return (
       head?.refusal === null &&
       !sending.has(recordId) &&
@@ -69,6 +65,7 @@ export function createSender({ store, client, clock, isClosed }: Context, queue:
   }
 
   function climbLadder(recordId: string): void {
+    called.delete(recordId);
     const failures = (store.getState().retries[recordId]?.failures ?? 0) + 1;
     const wait = LADDER_MS[failures - 1];
     store.dispatch(retryTable.put({ [recordId]: { failures, nextAt: wait ? clock.now() + wait : null } }));
@@ -79,45 +76,60 @@ export function createSender({ store, client, clock, isClosed }: Context, queue:
     if (wait) timers.set(recordId, clock.after(wait, call));
   }
 
-  /** Rejects when the op is still to be sent: no answer came, or the disk did not take it. */
-  async function sendHead(recordId: string): Promise<void> {
-    const [op] = (await queue.change(recordId, frozenForSending)).ops;
-    if (!op || op.refusal || isClosed()) return;
+  async function record({ recordId, id }: PendingOp, reply: Reply): Promise<void> {
     try {
-      const copy = await request(client, op);
-      await queue.change(recordId, (held) => confirmed(held, op.id, copy));
-    } catch (error) {
-      const refusal = error instanceof Refused && error.refusal.code !== 'unauthenticated' ? error.refusal : null;
+      if ('error' in reply) throw reply.error;
       await queue.change(recordId, (held) =>
-        refusal ? refused(held, op.id, refusal) : failed(held, op.id, messageOf(error)),
+        'copy' in reply ? confirmed(held, id, reply.copy) : refused(held, id, reply.refusal),
       );
-      if (!refusal) throw error;
+      leaveLadder([recordId]);
+    } catch (error) {
+      await queue.change(recordId, (held) => failed(held, id, messageOf(error))).catch(() => undefined);
+      climbLadder(recordId);
     }
   }
 
-  function start(recordId: string): void {
-    sending.add(recordId);
-    called.delete(recordId);
-    sendHead(recordId)
-      .then(
-        () => leaveLadder([recordId]),
-        () => climbLadder(recordId),
-      )
-      .finally(() => {
-        sending.delete(recordId);
-        if (canSend() && isDue(recordId)) start(recordId);
-        else pump();
-      });
+  async function freeze(recordId: string): Promise<PendingOp | undefined> {
+    try {
+      const [op] = (await queue.change(recordId, frozenForSending)).ops;
+      if (op?.refusal === null) return op;
+      leaveLadder([recordId]);
+    } catch {
+      climbLadder(recordId);
+    }
+  }
+
+  /** Freezes the records' first ops together, sends them one by one until one gets no answer, and records the replies. */
+  async function sendRun(recordIds: string[]): Promise<void> {
+    const replies = new Map<PendingOp, Reply>();
+    for (const op of await Promise.all(recordIds.map(freeze))) {
+      if (!op || !canSend() || headOf(op.recordId)?.id !== op.id) continue;
+      const reply = await ask(client, op);
+      replies.set(op, reply);
+      if ('error' in reply) break;
+    }
+    await Promise.all([...replies].map(([op, reply]) => record(op, reply)));
+  }
+
+  async function start(recordIds: string[]): Promise<void> {
+    runs++;
+    for (const recordId of recordIds) sending.add(recordId);
+    await sendRun(recordIds);
+    runs--;
+    for (const recordId of recordIds) sending.delete(recordId);
+    const again = recordIds.filter(isDue);
+    if (canSend() && again.length > 0) void start(again);
+    pump();
   }
 
   function pump(): void {
-    if (!canSend() || sending.size >= LANES) return;
-    const queues = store.getState().queue;
-    const queuedAt = (recordId: string): number => queues[recordId]?.ops[0]?.queuedAt ?? 0;
-    const due = Object.keys(queues)
+    if (!canSend() || runs >= LANES) return;
+    const queuedAt = (recordId: string): number => headOf(recordId)?.queuedAt ?? 0;
+    const due = Object.keys(store.getState().queue)
       .filter(isDue)
       .sort((a, b) => queuedAt(a) - queuedAt(b));
-    due.slice(0, LANES - sending.size).forEach(start);
+    const length = Math.min(LONGEST_RUN, Math.ceil(due.length / LANES));
+    while (due.length > 0 && runs < LANES) void start(due.splice(0, length));
   }
 
   return {
@@ -126,7 +138,7 @@ export function createSender({ store, client, clock, isClosed }: Context, queue:
       const queues = store.getState().queue;
       const wanted = [...new Set(partiesAwaited(queues[recordId]?.ops[0], queues)), recordId];
       leaveLadder(wanted);
-      if (canSend()) wanted.filter(isDue).forEach(start);
+      if (canSend()) for (const id of wanted.filter(isDue)) void start([id]);
       pump();
     },
     restartLadder() {

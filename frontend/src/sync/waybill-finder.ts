@@ -29,7 +29,7 @@ export function createWaybillFinder({ client, store, isOffline }: Context, cache
     async fetch(id) {
       try {
         if (!isOffline()) {
-          await cache.take(await client.waybill(id));
+          await cache.take([await client.waybill(id)]);
           return 'found';
         }
       } catch (error) {
@@ -43,7 +43,7 @@ export function createWaybillFinder({ client, store, isOffline }: Context, cache
       const number = normalizeNumber(typed);
       if (numberProblem(number)) return { found: [], complete: true };
       const fromServer = isOffline() ? null : await client.lookUp(number).catch(() => null);
-      await (fromServer ? Promise.all(fromServer.map(cache.take)) : openRecent());
+      await (fromServer ? cache.take(fromServer) : openRecent());
 
       const state = store.getState();
       const held = new Set([
