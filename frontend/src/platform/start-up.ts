@@ -2,7 +2,11 @@ import { config } from 'zod';
 
 import { keepAppOffline } from './offline-copy';
 import './page-exit';
+import { storage } from './storage';
 
 // zod would compile its parsers with `new Function`, which the content security policy forbids and Hermes runs slowly.
 config({ jitless: true });
 keepAppOffline();
+
+// The first read opens the database, which can be done while the rest of the app is loading.
+storage.get('').catch(() => undefined);

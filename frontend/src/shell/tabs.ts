@@ -4,7 +4,7 @@ export type Tab = { route: string; path: string; name: string; title: string; ic
 
 export const TABS: readonly Tab[] = [
   {
-    route: 'index',
+    route: '(list)/index',
     path: '/',
     name: 'waybills',
     title: 'Waybills',

@@ -1,1 +1,0 @@
-export { WaybillsScreen as default } from '@/src/waybills/waybills-screen';
