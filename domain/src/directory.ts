@@ -36,7 +36,3 @@ export const profileSchema = z.object({
   organizations: z.array(organizationSchema),
 });
 export type Profile = z.infer<typeof profileSchema>;
-
-export function membershipForBranch(memberships: readonly Membership[], branchId: string): Membership | null {
-  return memberships.find(({ branchIds }) => branchIds.includes(branchId)) ?? null;
-}

@@ -5,7 +5,7 @@ import { sameCharges } from './changes';
 import { ROLES } from './directory';
 import { judgePartySave, judgeSave, judgeVoid, lockRefusal } from './judge';
 import { sampleInput, sampleWaybill, soundCharges } from './testing';
-import { WAYBILL_STATUSES } from './waybill';
+import { WAYBILL_STATUSES } from './waybill-status';
 
 const seeded = { seed: 11, numRuns: 200 };
 const codeOf = (verdict) => verdict.refusal?.code ?? 'allowed';

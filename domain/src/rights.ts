@@ -1,5 +1,5 @@
-import type { Role } from './directory';
-import type { WaybillStatus } from './waybill';
+import type { Membership, Role } from './directory';
+import type { WaybillStatus } from './waybill-status';
 
 export const READ_ONLY_REASONS = {
   locked: 'This waybill is locked and read-only: it has been dispatched or reviewed.',
@@ -7,6 +7,10 @@ export const READ_ONLY_REASONS = {
 } as const;
 
 export const CHARGES_CLOSED_REASON = 'Only a supervisor can change the charges of a submitted waybill.';
+
+export function membershipForBranch(memberships: readonly Membership[], branchId: string): Membership | null {
+  return memberships.find(({ branchIds }) => branchIds.includes(branchId)) ?? null;
+}
 
 export function isReadOnly(status: WaybillStatus): status is 'locked' | 'voided' {
   return status === 'locked' || status === 'voided';

@@ -1,9 +1,7 @@
 import * as z from 'zod';
 
 import { LEDGER_DIRECTIONS, SETTLEMENT_METHODS } from './charges';
-
-export const WAYBILL_STATUSES = ['draft', 'submitted', 'locked', 'voided'] as const;
-export type WaybillStatus = (typeof WAYBILL_STATUSES)[number];
+import { WAYBILL_STATUSES } from './waybill-status';
 
 const maybeText = z.string().nullable();
 
@@ -66,9 +64,3 @@ export const waybillSchema = z.object({
   printCount: z.number(),
 });
 export type Waybill = z.infer<typeof waybillSchema>;
-
-/** The order of every waybill list. */
-export function newestFirst(a: Pick<Waybill, 'createdAt' | 'id'>, b: Pick<Waybill, 'createdAt' | 'id'>): number {
-  if (a.createdAt !== b.createdAt) return a.createdAt > b.createdAt ? -1 : 1;
-  return a.id === b.id ? 0 : a.id > b.id ? -1 : 1;
-}

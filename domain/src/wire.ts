@@ -4,7 +4,7 @@ import { DAY_FIGURES } from './day-summary';
 import { profileSchema } from './directory';
 import { dateField, idField, optionalText, requiredText } from './fields';
 import { LIMITS } from './limits';
-import { WAYBILL_STATUSES } from './waybill';
+import { WAYBILL_STATUSES } from './waybill-status';
 import { normalizeNumber } from './waybill-number';
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };

@@ -1,12 +1,8 @@
 import {
-  branchSchema,
-  citySchema,
   daySummarySchema,
-  historyEntrySchema,
   leaseSchema,
   LIMITS,
   nextNumberSchema,
-  pageSchema,
   partySchema,
   profileSchema,
   signInSchema,
@@ -17,14 +13,8 @@ import type { AxiosAdapter } from 'axios';
 import * as z from 'zod';
 
 import type { Client, TokenKeeper } from './client';
+import { branchPage, cityPage, healthy, historyPage, partyPage, waybillPage } from './replies';
 import { createTransport } from './transport';
-
-const waybillPage = pageSchema(waybillSchema);
-const partyPage = pageSchema(partySchema);
-const branchPage = pageSchema(branchSchema);
-const cityPage = pageSchema(citySchema);
-const historyPage = pageSchema(historyEntrySchema);
-const healthy = z.object({ status: z.literal('ok') });
 
 /** The client over HTTP. `adapter` replaces axios's own network access. */
 export function createHttpClient(serverUrl: string, tokens: TokenKeeper, adapter?: AxiosAdapter): Client {

@@ -1,5 +1,5 @@
 import { refusalSchema, Refused, tokensSchema, type Tokens } from '@waybills/domain';
-import { create, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type * as z from 'zod';
 
 import { Unreachable, type TokenKeeper } from './client';
@@ -19,11 +19,13 @@ const isUnauthenticated = (error: unknown): boolean =>
   error instanceof Refused && error.refusal.code === 'unauthenticated';
 
 export function createTransport(serverUrl: string, keeper: TokenKeeper, adapter?: AxiosAdapter): Transport {
-  const http = create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT_MS, validateStatus: null, adapter });
+  // Made by the first request, so that axios does not load before the cached list is shown.
+  let http: AxiosInstance | undefined;
   let refreshing: Promise<Tokens> | null = null;
 
   // A captive portal can answer with any status, so only a body in our own shapes counts as an answer.
   const open: Send = async (request, reply) => {
+    http ??= create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT_MS, validateStatus: null, adapter });
     const { status, data } = await http.request(request).catch(() => {
       throw new Unreachable();
     });

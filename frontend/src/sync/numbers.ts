@@ -1,14 +1,7 @@
-import {
-  autoNumber,
-  BLOCK_SIZE,
-  blockSequence,
-  leaseSchema,
-  localDate,
-  type Branch,
-  type Lease,
-} from '@waybills/domain';
+import { autoNumber, BLOCK_SIZE, blockSequence, localDate, type Branch, type Lease } from '@waybills/domain';
 import * as z from 'zod';
 
+import { blocksSchema, type Blocks } from '../store/number-blocks';
 import { NOT_STORED, safeUpdate } from '../store/safe-update';
 import { KEYS } from '../store/storage-keys';
 import { within, type Context } from './context';
@@ -17,13 +10,6 @@ const SERVER_WAIT_MS = 2_000;
 
 /** Leases and counters are dropped by age of entry and not by date, so that a wrong clock cannot reset one in use. */
 const REMEMBERED = 60;
-
-/** It belongs to the installation, and outlives sign-out. Newest first. */
-const blocksSchema = z.object({
-  leases: z.array(leaseSchema),
-  counters: z.array(z.object({ date: z.string(), block: z.number(), used: z.number() })),
-});
-type Blocks = z.infer<typeof blocksSchema>;
 
 const NO_BLOCKS: Blocks = { leases: [], counters: [] };
 

@@ -1,6 +1,7 @@
 import { createBatches } from '../platform/batches';
 import { createTurns } from '../platform/turns';
-import { EMPTY_QUEUE, recordQueueSchema, type PendingOp, type RecordQueue } from '../store/pending-op';
+import { EMPTY_QUEUE, type PendingOp, type RecordQueue } from '../store/pending-op';
+import { recordQueueSchema } from '../store/pending-op-schema';
 import { safeUpdate } from '../store/safe-update';
 import { KEYS } from '../store/storage-keys';
 import { queueTable } from '../store/store';

@@ -1,5 +1,4 @@
-import { Refused, userSchema, type Credentials, type SignIn } from '@waybills/domain';
-import * as z from 'zod';
+import { Refused, type Credentials, type SignIn, type User } from '@waybills/domain';
 
 import type { Device } from '../platform/ports';
 import { createTurns } from '../platform/turns';
@@ -37,8 +36,13 @@ export type Session = {
   setDamagedAside(): Promise<void>;
 };
 
-const rememberedSchema = z.object({ serverUrl: z.string(), user: userSchema.nullable(), expired: z.boolean() });
-type Remembered = z.infer<typeof rememberedSchema>;
+type Remembered = { serverUrl: string; user: User | null; expired: boolean };
+
+/** Checked by hand, because loading zod for this alone would add a tenth to the app's start. */
+function isWellFormed({ serverUrl, user, expired }: Remembered): boolean {
+  const texts = user === null ? [serverUrl] : [serverUrl, user.id, user.email, user.name];
+  return typeof expired === 'boolean' && texts.every((text) => typeof text === 'string');
+}
 
 export function createSession(device: Device): Session {
   const { storage, vault } = device;
@@ -95,7 +99,8 @@ export function createSession(device: Device): Session {
   async function recall(): Promise<Remembered> {
     const text = await storage.get(KEYS.session);
     try {
-      if (text !== null) return decode(text, rememberedSchema);
+      const remembered = decode<Remembered>(text ?? '');
+      if (isWellFormed(remembered)) return remembered;
     } catch {}
     // iOS keeps the keychain across a reinstall.
     await vault.clear().catch(() => undefined);

@@ -2,7 +2,8 @@ import type * as z from 'zod';
 
 import type { Device, KeyValueStore } from '../platform/ports';
 import { openFormSchema, type OpenForm } from '../store/open-form';
-import { recordQueueSchema, type RecordQueue } from '../store/pending-op';
+import type { RecordQueue } from '../store/pending-op';
+import { recordQueueSchema } from '../store/pending-op-schema';
 import { KEYS } from '../store/storage-keys';
 import { decode } from '../store/stored-format';
 import { messageOf } from './context';
@@ -15,11 +16,12 @@ export type StoredWork = { queues: Record<string, RecordQueue>; forms: Record<st
 export async function readStoredWork(storage: KeyValueStore, owner: string): Promise<StoredWork> {
   const damaged: Damaged[] = [];
 
-  async function readAll<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Record<string, Value>> {
+  // A schema is built at its first use, and most launches find no work to check.
+  async function readAll<Value>(prefix: string, schema: () => z.ZodType<Value>): Promise<Record<string, Value>> {
     const values: Record<string, Value> = {};
     for (const [key, text] of await storage.entries(prefix)) {
       try {
-        values[key.slice(prefix.length)] = decode(text, schema);
+        values[key.slice(prefix.length)] = decode(text, schema());
       } catch (error) {
         damaged.push({ key, text, problem: messageOf(error) });
       }
@@ -28,8 +30,8 @@ export async function readStoredWork(storage: KeyValueStore, owner: string): Pro
   }
 
   const [queues, forms] = await Promise.all([
-    readAll(KEYS.queue(owner), recordQueueSchema),
-    readAll(KEYS.forms(owner), openFormSchema),
+    readAll(KEYS.queue(owner), () => recordQueueSchema),
+    readAll(KEYS.forms(owner), () => openFormSchema),
   ]);
   return { queues, forms, damaged };
 }

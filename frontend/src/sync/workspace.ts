@@ -113,8 +113,12 @@ export async function openWorkspace(
   store.dispatch(formTable.put(work.forms));
   const stopWatching = device.storage.watch((key) => void onOtherTabWrite(key).catch(() => undefined));
   await Promise.all([queue.restore(work.queues), current && cache.waybills.open(current.id)]);
-  const stopListening = device.listen((event) => void onDeviceEvent[event]());
-  void painted(device).then(() => (closed ? undefined : syncNow()));
+  let stopListening = (): void => undefined;
+  void painted(device).then(() => {
+    if (closed) return;
+    stopListening = device.listen((event) => void onDeviceEvent[event]());
+    void syncNow();
+  });
 
   return {
     user,
