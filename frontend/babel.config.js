@@ -2,4 +2,4 @@
 // re-exports at once, and with them all of react-native-web. Expo itself is imported for its side effects.
 const web = { disableImportExportTransform: false, lazyImports: (name) => name !== 'expo' };
 
-module.exports = { presets: [['babel-preset-expo', { web }]] };
+module.exports = { presets: [['babel-preset-expo', { web }]], plugins: ['./plugins/plain-route-compare'] };

@@ -9,6 +9,7 @@ const APP = [
   'app',
   'assets',
   'constants',
+  'plugins',
   'public',
   'src',
   'app.json',

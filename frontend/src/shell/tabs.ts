@@ -4,7 +4,7 @@ export type Tab = { route: string; path: string; name: string; title: string; ic
 
 export const TABS: readonly Tab[] = [
   {
-    route: '(list)/index',
+    route: 'index',
     path: '/',
     name: 'waybills',
     title: 'Waybills',

@@ -1,0 +1,1 @@
+export { WaybillsScreen as default } from '@/src/waybills/waybills-screen';
