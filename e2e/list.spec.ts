@@ -1,4 +1,4 @@
-import { loseSaves, rows } from './support/desk';
+import { loseSaves, rows, switchBranch } from './support/desk';
 import { expect, signIn, TABLET, test } from './support/test';
 
 const scroller = (page) => page.getByTestId('waybill-list');
@@ -57,6 +57,44 @@ test.describe('with more waybills than a device keeps', () => {
     await page.getByTestId('waybill-filter-locked').click();
     await scrollTo(page, `waybill-row-${oldest.number}`);
     await expect(rows(page).filter({ hasNotText: /locked/i })).toHaveCount(0);
+  });
+
+  test('a text search pages on to its oldest match', async ({ page, apiAs }) => {
+    const matches = (await oldestFirst(await apiAs('clerk'))).filter(({ number }) => number?.includes('-000'));
+    expect(matches.length).toBeGreaterThan(100);
+    await signIn(page, 'clerk', 'SH01');
+    await page.getByTestId('waybill-search').fill('-000');
+    await scrollTo(page, `waybill-row-${matches[0].number}`);
+    await expect(rows(page).filter({ hasNotText: '-000' })).toHaveCount(0);
+  });
+
+  test('typing in a scrolled list keeps the focus, and shows the matches from their top', async ({ page, apiAs }) => {
+    const newest = (await oldestFirst(await apiAs('clerk'))).findLast(({ number }) => number?.startsWith('SH01'));
+    await signIn(page, 'clerk', 'SH01');
+    await expect(rows(page).nth(8)).toBeAttached();
+    await scroller(page).hover();
+    await page.mouse.wheel(0, 2_000);
+    await expect(page.getByTestId(`waybill-row-${newest.number}`)).not.toBeInViewport();
+
+    await page.getByTestId('waybill-search').click();
+    await page.keyboard.type('SH01', { delay: 150 });
+    await expect(page.getByTestId('waybill-search')).toHaveValue('SH01');
+    await expect(page.getByTestId(`waybill-row-${newest.number}`)).toBeInViewport();
+  });
+
+  test('a switch from deep in one branch shows the other from its top, and it scrolls on', async ({ page, apiAs }) => {
+    const { number } = await (await apiAs('clerk')).save('HZ01');
+    await signIn(page, 'clerk', 'HZ01');
+    await expect(page.getByTestId(`waybill-row-${number}`)).toBeVisible();
+    await switchBranch(page, 'SH01');
+    await expect(rows(page).nth(8)).toBeAttached();
+    await scroller(page).hover();
+    await page.mouse.wheel(0, 3_000);
+    await expect.poll(() => scroller(page).evaluate((list) => list.scrollTop)).toBeGreaterThan(2_000);
+
+    await switchBranch(page, 'HZ01');
+    await expect(page.getByTestId(`waybill-row-${number}`)).toBeInViewport();
+    await expect(rows(page).nth(8)).toBeAttached();
   });
 
   test('paging reaches the oldest waybill, and a refresh keeps the reader’s place', async ({ page, apiAs }) => {
