@@ -164,3 +164,36 @@ test('two offline devices make different numbers, and of two that type the same 
   await expectFields(loser, { 'editor-consignee-name': 'Made-up Tailors', 'charges-freight': '200.00' });
   expect(await (await apiAs('clerk')).find('SH01', 'SH01250314-0007')).toMatchObject([{ status: 'submitted' }]);
 });
+
+test('a long form keeps its length as it scrolls, and Submit shows an error far down it', async ({ page, apiAs }) => {
+  const cargoLines = Array.from({ length: 40 }, (_, at) => ({ name: `Goods ${at}`, packages: 1 }));
+  const { number } = await (await apiAs('clerk')).save('SH01', { status: 'draft', cargoLines } as never);
+  await signIn(page, 'clerk', 'SH01');
+  await page.getByTestId(`waybill-row-${number}`).click();
+  const gap = () =>
+    page.evaluate(() => {
+      const topOf = (id: string) => document.querySelector(`[data-testid="${id}"]`)!.getBoundingClientRect().top;
+      return topOf('charges-freight') - topOf('editor-number');
+    });
+  await page.getByTestId('cargo-name-39').waitFor();
+  const atFirst = await gap();
+  for (const at of [10, 20, 39]) await page.getByTestId(`cargo-name-${at}`).click();
+  expect(await gap()).toBe(atFirst);
+
+  await fillFields(page, { 'cargo-weight-30': '1.2.3', 'editor-consignor-address': '1 Made-up Lane' });
+  await page.getByTestId('editor-submit').click();
+  await expect(page.getByTestId('cargo-weight-30')).toBeFocused();
+  await expect(page.getByTestId('cargo-weight-30-error')).toBeInViewport({ ratio: 1 });
+});
+
+test('a letter is saved although no frame came between it and the tap', async ({ page, apiAs }) => {
+  await signIn(page, 'clerk', 'SH01');
+  await startWaybill(page);
+  await page.getByTestId('editor-consignee-address').focus();
+  await page.getByTestId('editor-submit').evaluate((submit: HTMLElement) => {
+    document.execCommand('insertText', false, 'Gate 9');
+    submit.click();
+  });
+  await expectListed(page, 'TEST-0001', /submitted/i);
+  expect(await (await apiAs('clerk')).find('SH01', 'TEST-0001')).toMatchObject([{ consigneeAddress: 'Gate 9' }]);
+});

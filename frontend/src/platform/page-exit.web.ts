@@ -1,6 +1,9 @@
+import { tellTypedText } from './typed-text.web';
+
 let onBackWhileGuarded: ((event: PopStateEvent) => unknown) | null = null;
 
 // A window calls its listeners in the order they were added, so this module is loaded before the router.
+addEventListener('popstate', tellTypedText);
 addEventListener('popstate', (event) => onBackWhileGuarded?.(event));
 
 export function guardPageExit(ask: () => Promise<boolean>): () => void {

@@ -77,6 +77,37 @@ test('a server that comes back is noticed although the link never changed', asyn
   expect([app.state().connection, app.ops()]).toEqual(['online', []]);
 });
 
+async function queueBacklog(count) {
+  await phone.setOnline(false);
+  const waybills = [];
+  while (waybills.length < count) waybills.push((await app.enter()).waybill);
+  return waybills;
+}
+
+test('a backlog cut short spends attempts only on what was sent, and later arrives whole', async () => {
+  await queueBacklog(30);
+  server.switches.before = () => void (saves().length > 10 && (server.switches.failure = 'unreachable'));
+  await phone.setOnline(true);
+  const tried = app.ops().filter(({ attempts }) => attempts > 0);
+  expect([app.state().connection, app.ops().length + server.records.waybills.size]).toEqual(['offline', 30]);
+  expect(tried.length).toBeLessThanOrEqual(3);
+
+  Object.assign(server.switches, { before: null, failure: null });
+  await pass(2_000);
+  expect([app.ops(), server.records.waybills.size]).toEqual([[], 30]);
+});
+
+test('a change discarded while it waits its turn in a backlog is not sent', async () => {
+  const last = (await queueBacklog(30)).at(-1);
+  server.switches.delayMs = 100;
+  await phone.setOnline(true);
+  await pass(250);
+  expect(app.ops().at(-1)).toMatchObject({ recordId: last.id, frozen: true });
+  await app.workspace.queue.discard(last.id);
+  await pass(5_000);
+  expect([app.ops(), server.records.waybills.size, server.records.waybills.has(last.id)]).toEqual([[], 29, false]);
+});
+
 test('a refusal stops the retries of its own record only', async () => {
   await phone.setOnline(false);
   const [{ waybill: bad }, { waybill: good }] = [await app.enter(), await app.enter()];

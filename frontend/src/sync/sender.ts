@@ -12,7 +12,7 @@ const LADDER_MS = [5_000, 30_000, 120_000];
 const LANES = 3;
 
 /** A backlog goes in runs of records that share their disk writes, and their redraw of the screen. */
-const LONGEST_RUN = 12;
+const LONGEST_RUN = 20;
 
 export type Sender = {
   /** Sends what is due, oldest first. */
