@@ -13,20 +13,13 @@ import { selectRoleInOrganization } from '../store/select-directory';
 import { selectCachedParty, selectPartyView } from '../store/select-parties';
 import type { Cache } from './cache';
 import type { Context } from './context';
+import { footingOf, type Conflict, type Edit } from './footing';
 import { appended, corrected, newOp } from './op-steps';
 import type { NotAllowed, NotStored, Outbox, Plan } from './outbox';
 
-/** `base` and `merged` mean what they do for a waybill. */
-export type PartyEdit = {
-  id: string;
-  orgId: string;
-  base: Party | null;
-  content: PartyContent;
-  deleted?: boolean;
-  merged?: boolean;
-};
+export type PartyEdit = Edit<Party, PartyContent> & { orgId: string; deleted?: boolean };
 
-type PartyConflict = { kind: 'conflict'; start: Party | null; current: Party; party?: Party };
+type PartyConflict = Conflict<Party> & { party?: Party };
 
 export type PartyOutcome =
   | { kind: 'saved'; party: Party }
@@ -44,14 +37,12 @@ function planParty(
   const { id, orgId, base } = edit;
   const state = context.store.getState();
   const view = viewOfParty(selectCachedParty(state, orgId, id) ?? (base?.version ? base : null), queue);
-  const attention = view?.attention;
+  const attention = view?.attention ?? null;
   const wanted = { ...edit.content, deleted: edit.deleted ?? false };
 
-  const onServerCopy = edit.merged && attention?.server && base?.version !== view?.party.version;
-  const under = attention ? (onServerCopy ? attention.server : attention.start) : (view?.party ?? null);
-  const seen = onServerCopy ? under : view?.party;
-  if (seen && !(base && sameParty(base, seen)) && !sameParty(wanted, seen))
-    return { kind: 'conflict', start: base, current: seen };
+  const footing = footingOf(view?.party ?? null, attention, { ...edit, content: wanted }, sameParty);
+  if (footing.kind === 'conflict') return footing;
+  const { under } = footing;
 
   const role = selectRoleInOrganization(state, orgId) ?? 'clerk';
   const verdict = judgePartySave(role, under, { ...wanted, version: under?.version ?? 0 });

@@ -14,23 +14,17 @@ import {
 import { isWrite, type RecordQueue, type WaybillOp } from '../store/pending-op';
 import { viewOfWaybill, type Attention, type WaybillView } from '../store/waybill-view';
 import type { Context } from './context';
+import { footingOf, type Conflict, type Edit } from './footing';
 import { appended, corrected, newOp } from './op-steps';
 import type { NotAllowed, Plan } from './outbox';
 
-export type WaybillEdit = {
-  id: string;
+export type WaybillEdit = Edit<Waybill, WaybillContent> & {
   branchId: string;
-  /** The waybill as the editor last showed it: when opened, or from the last save's outcome. Null for a new one. */
-  base: Waybill | null;
-  content: WaybillContent;
   /** A submitted waybill stays submitted whatever this says. */
   status: SaveStatus;
-  /** The user has confirmed a conflict, and `base` is the `current` that they were shown. */
-  merged?: boolean;
 };
 
-/** Someone else changed the waybill from `start` to `current`. */
-export type WaybillConflict = { kind: 'conflict'; start: Waybill | null; current: Waybill };
+export type WaybillConflict = Conflict<Waybill>;
 
 /** A waybill's standing on this device at the moment of a write. */
 export type Standing = {
@@ -57,19 +51,6 @@ function opOn(
   return { ...newOp(context), entity: 'waybill', recordId: id, orgId, branchId, base };
 }
 
-/** `under` is what a save is laid on, and `replaced` are the forms in which the user may have seen what it replaces. */
-function footingOf(view: WaybillView | null, edit: WaybillEdit): { under: Waybill | null; replaced: Waybill[] } {
-  if (!view) return { under: null, replaced: [] };
-  const { waybill, attention } = view;
-  if (isReadOnly(waybill.status)) return { under: waybill, replaced: [] };
-  if (!attention) return { under: waybill, replaced: [waybill] };
-
-  const { server, start, mine } = attention;
-  if (server && edit.merged && edit.base?.version !== waybill.version) return { under: server, replaced: [server] };
-  // Short of a confirmed merge, a correction keeps the refused edits' version, so that it cannot slip past a conflict.
-  return { under: server?.version === waybill.version ? server : start, replaced: [waybill, mine] };
-}
-
 /** A party that never reached the address book has no field to mend, so it lives on the waybill alone. */
 function withoutRefusedParties(content: WaybillContent, attention: Attention | null): WaybillContent {
   const idOf = (field: 'consignorId' | 'consigneeId'): string | null =>
@@ -81,11 +62,11 @@ export function planSave(standing: Standing, edit: WaybillEdit): Plan<WaybillOp,
   const { context, role, orgId, queue } = standing;
   const view = viewFor(standing, edit.base);
   const attention = view?.attention ?? null;
-  const { under, replaced } = footingOf(view, edit);
-
-  const wasSeen = (copy: Waybill): boolean =>
-    (edit.base !== null && sameContent(edit.base, copy)) || sameContent(edit.content, copy);
-  if (replaced[0] && !replaced.some(wasSeen)) return { kind: 'conflict', start: edit.base, current: replaced[0] };
+  const shown = view?.waybill ?? null;
+  // A locked or voided waybill is refused below, whatever the user has seen of it.
+  const footing = shown && isReadOnly(shown.status) ? null : footingOf(shown, attention, edit, sameContent);
+  if (footing?.kind === 'conflict') return footing;
+  const under = footing ? footing.under : shown;
 
   const now = context.clock.now();
   const status = under?.status === 'submitted' ? 'submitted' : edit.status;
