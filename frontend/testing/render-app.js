@@ -13,6 +13,9 @@ import { createSession } from '@/src/sync/session';
 
 configure({ asyncUtilTimeout: 10_000 });
 
+/** The app goes to the server only after its first frame. */
+const FRAME_MS = 20;
+
 /** Lets time pass on the fake clock, with all that it sets off. */
 export const advance = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -51,6 +54,7 @@ export async function renderApp({ user, branch = 'SH01', url = '/' } = {}) {
   if (user) await (await signIn(user, branch)).stop();
   const app = renderRouter(join(__dirname, '../app'), { initialUrl: url });
   await advance();
+  await advance(FRAME_MS);
   return app;
 }
 

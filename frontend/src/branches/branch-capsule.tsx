@@ -16,7 +16,12 @@ export function BranchCapsule({ testID, lines = 1 }: { testID: string; lines?: n
   if (!branch) return null;
   const words = `${branch.code} · ${branch.name}`;
   return (
-    <Tap aria-label={`${words}, switch branch`} onPress={openBranchPicker} testID={testID} style={styles.target}>
+    <Tap
+      aria-label={`${words}, switch branch`}
+      onPress={() => openBranchPicker(branch.id)}
+      testID={testID}
+      style={styles.target}
+    >
       <View style={[styles.capsule, washes.green]}>
         <Icon name="business" size={14} color="green" />
         <Text variant="strong" color="green" numberOfLines={lines} style={styles.name}>

@@ -3,20 +3,23 @@ import { useEffect, type ReactElement } from 'react';
 import { branchIds } from '@/constants/test-ids/branches';
 import { Sheet } from '@/src/components/sheet';
 import { createSlot, useSlot } from '@/src/components/slot';
+import { useCurrentBranch } from '@/src/hooks/workspace';
 
 import { BranchList } from './branch-list';
 import { useSwitchBranch } from './use-switch-branch';
 
-const isOpen = createSlot(false);
+/** The branch that the picker was opened in. A switch thus closes it in the same draw, without redrawing it first. */
+const openedIn = createSlot<string | null>(null);
 
-export const openBranchPicker = (): void => isOpen.set(true);
-const close = (): void => isOpen.set(false);
+export const openBranchPicker = (currentId: string): void => openedIn.set(currentId);
+const close = (): void => openedIn.set(null);
 
 /** The picker, over whatever screen asked for it. */
 export function BranchSheet(): ReactElement | null {
   const switchBranch = useSwitchBranch();
   useEffect(() => close, []);
-  if (!useSlot(isOpen)) return null;
+  const current = useCurrentBranch();
+  if (useSlot(openedIn) !== current?.id) return null;
   return (
     <Sheet
       title="Switch branch"
