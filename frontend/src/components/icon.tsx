@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { BaseText } from '@/src/platform/base-text';
 import type { ColorName } from '@/src/theme';
 
 import { inks } from './text';
@@ -14,9 +15,9 @@ type Props = { name: IconName; size?: number; color?: ColorName };
 export function Icon({ name, size = 18, color = 'text' }: Props): ReactElement {
   const box = { fontSize: size, lineHeight: size, width: size, height: size };
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, inks[color], box]}>
+    <BaseText aria-hidden allowFontScaling={false} style={[styles.glyph, inks[color], box]}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </BaseText>
   );
 }
 

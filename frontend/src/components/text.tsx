@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
+import { BaseText } from '@/src/platform/base-text';
 import { colors, type, type ColorName, type TextVariant } from '@/src/theme';
 
 type Props = TextProps & {
@@ -12,7 +13,7 @@ type Props = TextProps & {
 
 export function Text({ variant = 'body', color = 'text', heading, style, ...rest }: Props): ReactElement {
   const semantics = heading && ({ role: 'heading', 'aria-level': heading } as const);
-  return <NativeText {...semantics} {...rest} style={[variants[variant], inks[color], style]} />;
+  return <BaseText {...semantics} {...rest} style={[variants[variant], inks[color], style]} />;
 }
 
 const variants = StyleSheet.create(type);
