@@ -9,6 +9,9 @@ export type ListRef<Item> = FlashListRef<Item>;
 /** A phone's default. A browser's is twice as far, which makes every change of rows half as dear again. */
 const DRAWN_AHEAD = 250;
 
+/** By default the first rows are drawn and measured two at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
+
 /** Holding the visible rows in place would put a new first row above the screen. */
 const NOT_HELD = { disabled: true };
 
@@ -20,6 +23,7 @@ export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<ListRef<Ite
   return (
     <FlashList
       CellRendererComponent={ListCell}
+      overrideProps={FIRST_DRAW}
       drawDistance={DRAWN_AHEAD}
       maintainVisibleContentPosition={NOT_HELD}
       keyboardShouldPersistTaps="handled"

@@ -26,7 +26,8 @@ export function createShelfFiles<Held extends Age>(
 
   async function readFile<Value>(name: string): Promise<Value | null> {
     try {
-      return decode<Value>((await files.read(name)) ?? '');
+      const text = await files.read(name);
+      return text === null ? null : decode<Value>(text);
     } catch {
       return null;
     }
