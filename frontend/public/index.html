@@ -37,6 +37,11 @@
       :is(input:not([type='date']), textarea):focus-visible {
         outline: none;
       }
+      /* Every view is a paint layer, and a keystroke's frame walks them all. Nothing in a group's cards overlaps. */
+      [role='group'] div {
+        position: static;
+        z-index: auto;
+      }
       :has(> [data-cell]) {
         reading-flow: source-order;
       }

@@ -34,6 +34,8 @@ export function Input({ value = '', onChangeText, ref, style, ...props }: InputP
         {...props}
         ref={node}
         defaultValue={firstValue}
+        // A hidden placeholder would be styled afresh at each key.
+        placeholder={value ? undefined : props.placeholder}
         onChangeText={(text) =>
           tellAfterPaint(node.current, () => {
             onChangeText?.(text);
