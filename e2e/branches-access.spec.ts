@@ -1,4 +1,5 @@
 import { rows, saveDraft, signOut, storedText, switchBranch } from './support/desk';
+import { fillFields } from './support/editor';
 import { expect, expectAccessible, signIn, SMALL_PHONE, test, waitForOfflineCopy } from './support/test';
 
 const CLERK = '/integration/memberships/clerk@demo.test';
@@ -117,4 +118,20 @@ test('a form whose branch is taken away while it is typed stays readable, and ca
   await expect(page.getByTestId('editor-consignee-name')).toHaveValue('Made-up Midway');
   await expect(page.getByTestId('editor')).toContainText('SH01');
   await expect(page.getByTestId('editor-save-draft')).toHaveCount(0);
+});
+
+test('a form stays readable, as it was typed, when the last branch is taken away', async ({ page, integration }) => {
+  await signIn(page, 'clerk', 'SH01');
+  await page.getByTestId('waybill-add').click();
+  await fillFields(page, {
+    'editor-consignee-name': 'Made-up Midway',
+    'cargo-name-0': 'Cloth',
+    'cargo-weight-0': '12.5',
+    'charges-freight': '1,234',
+  });
+  await integration('PUT', CLERK, { role: 'clerk', branches: [] });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByTestId('branch-stranded-form')).toContainText(/Made-up Midway.*1,234.*Cloth · 12\.5 kg/);
+  await expectAccessible(page);
 });

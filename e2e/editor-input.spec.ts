@@ -1,4 +1,4 @@
-import { expectFields, expectListed, fillFields, fillWaybill, startWaybill } from './support/editor';
+import { expectFields, expectListed, fillFields, fillWaybill, startWaybill, waitUntilKept } from './support/editor';
 import { expect, signIn, test } from './support/test';
 
 test('Submit goes to the first error, and each clears as it is mended', async ({ page }) => {
@@ -196,4 +196,20 @@ test('a letter is saved although no frame came between it and the tap', async ({
   });
   await expectListed(page, 'TEST-0001', /submitted/i);
   expect(await (await apiAs('clerk')).find('SH01', 'TEST-0001')).toMatchObject([{ consigneeAddress: 'Gate 9' }]);
+});
+
+test('pinyin composition, and a correction in mid-text, keep their cursor', async ({ page, context }) => {
+  await signIn(page, 'clerk', 'SH01');
+  await page.getByTestId('waybill-add').click();
+  const devTools = await context.newCDPSession(page);
+  await page.getByTestId('editor-consignee-name').click();
+  for (const text of ['h', 'hua', 'huadong']) {
+    await devTools.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length });
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+  }
+  await page.keyboard.insertText('华东');
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.type('ab', { delay: 60 });
+  await expectFields(page, { 'editor-consignee-name': '华ab东' });
+  await waitUntilKept(page, '华ab东');
 });

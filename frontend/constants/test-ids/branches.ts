@@ -4,6 +4,7 @@ export const branchIds = {
   picker: 'branch-picker',
   search: 'branch-search',
   lost: 'branch-lost',
+  stranded: 'branch-stranded-form',
   none: 'branch-none',
   option: (code: string) => `branch-option-${code}`,
 } as const;

@@ -16,6 +16,7 @@ import { space } from '@/src/theme';
 
 import { BranchList } from './branch-list';
 import { LostBranchNotice } from './lost-branch-notice';
+import { StrandedForms } from './stranded-forms';
 
 /** Stands in for the routes until there is a current branch: after a first sign-in, or when that branch is taken away. */
 export function FirstBranchScreen(): ReactElement {
@@ -42,6 +43,7 @@ export function FirstBranchScreen(): ReactElement {
             <LostBranchNotice />
             <NoBranches />
             {pending > 0 && <QueueSection />}
+            <StrandedForms />
             <SignOutButton />
           </FormScroll>
         )}
