@@ -25,6 +25,7 @@ export * from './waybill-status';
 export * from './writes';
 
 // These build schemas when they run. Exported by name, they run at their first use and not at the app's start.
+/* eslint-disable import/export -- The rule takes `export type *` for an export of values. */
 export type * from './changes';
 export { CONTENT_FIELDS, describeWrite, historyEntrySchema, sameCharges, sameContent, sameFields } from './changes';
 export type * from './day-summary';
