@@ -1,5 +1,5 @@
 import { PARTY_TYPES, type PartyType } from '@waybills/domain';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { partyIds } from '@/constants/test-ids/parties';
@@ -21,7 +21,7 @@ export function PartySearch({ orgId }: { orgId: string }): ReactElement {
   const [q, setQ] = useState('');
   const [type, setType] = useState<PartyType | null>(null);
   // The typed letter is painted first, and the rows follow.
-  const listedQ = useDeferredValue(useAfterPaint(q));
+  const listedQ = useAfterPaint(q);
   return (
     <>
       <SearchBar

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { lazyScreen } from '@/src/components/lazy-screen';
+import { afterPaint } from '@/src/platform/after-paint';
 
 // Only the waybill list is in the web app's first bundle. Screens that share code come from one module, because
 // whatever two lazy modules share is moved into that first bundle.
@@ -35,11 +36,11 @@ export function usePreloadedScreens(): void {
       SignInScreen,
     ];
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
+    const cancel = afterPaint(() => {
       timer = setTimeout(() => screens.forEach((screen) => screen.preload()), PRELOAD_AFTER_MS);
     });
     return () => {
-      cancelAnimationFrame(frame);
+      cancel();
       clearTimeout(timer);
     };
   }, []);

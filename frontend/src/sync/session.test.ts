@@ -104,3 +104,13 @@ test('tokens that outlived a reinstall are cleared', async () => {
   app = await phone.relaunch();
   expect([app.session.state().kind, phone.disk.tokens]).toEqual(['signedOut', null]);
 });
+
+test.each([
+  null,
+  { serverUrl: SERVER_URL, expired: false },
+  { serverUrl: SERVER_URL, user: { id: 7, email: 'clerk@demo.test', name: 'Clerk' }, expired: false },
+])('a misshapen note of who was signed in leads to sign-in: %j', async (value) => {
+  phone.disk.values.set('session', JSON.stringify({ format: 1, value }));
+  app = await phone.relaunch();
+  expect(app.session.state()).toMatchObject({ kind: 'signedOut', serverUrl: SERVER_URL, email: null });
+});
