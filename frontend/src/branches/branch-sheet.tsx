@@ -4,6 +4,7 @@ import { branchIds } from '@/constants/test-ids/branches';
 import { Sheet } from '@/src/components/sheet';
 import { createSlot, useSlot } from '@/src/components/slot';
 import { useCurrentBranch } from '@/src/hooks/workspace';
+import { Shown } from '@/src/platform/shown';
 
 import { BranchList } from './branch-list';
 import { useSwitchBranch } from './use-switch-branch';
@@ -15,19 +16,21 @@ export const openBranchPicker = (currentId: string): void => openedIn.set(curren
 const close = (): void => openedIn.set(null);
 
 /** The picker, over whatever screen asked for it. */
-export function BranchSheet(): ReactElement | null {
+export function BranchSheet(): ReactElement {
   const switchBranch = useSwitchBranch();
   useEffect(() => close, []);
   const current = useCurrentBranch();
-  if (useSlot(openedIn) !== current?.id) return null;
+  const open = useSlot(openedIn) === current?.id;
   return (
-    <Sheet
-      title="Switch branch"
-      subtitle="Drafts and waiting changes stay with their branch"
-      onClose={close}
-      testID={branchIds.picker}
-    >
-      <BranchList onChoose={(branchId) => switchBranch(branchId).then(close)} />
-    </Sheet>
+    <Shown when={open}>
+      <Sheet
+        title="Switch branch"
+        subtitle="Drafts and waiting changes stay with their branch"
+        onClose={close}
+        testID={branchIds.picker}
+      >
+        <BranchList onChoose={(branchId) => switchBranch(branchId).then(close)} />
+      </Sheet>
+    </Shown>
   );
 }
