@@ -112,7 +112,7 @@ test('a refusal past a limit names the limit', async () => {
 test('overload is a 503, which the app retries', async () => {
   const server = await serverForTest({ server: { logger: false } });
   const call = await server.as('clerk');
-  vi.spyOn(server.db, 'write').mockRejectedValueOnce(new Overloaded());
+  vi.spyOn(server.db, 'writeRehearsed').mockRejectedValueOnce(new Overloaded());
   const save = ['PUT', `/waybills/${randomUUID()}`, inputFor()];
   expect([(await call(...save)).status, (await call(...save)).status]).toEqual([503, 200]);
 });

@@ -9,10 +9,11 @@ import {
   type LocalDate,
   type Waybill,
 } from '@waybills/domain';
+import { sql } from 'kysely';
 import Papa from 'papaparse';
 
 import type { Reader } from '../db';
-import { waybillOf } from '../waybills/rows';
+import { seqsOfBranch, waybillOf } from '../waybills/rows';
 import { listCities } from './cities';
 
 export type ExportRange = { orgId: string; branches: Branch[]; from: LocalDate; to: LocalDate };
@@ -64,16 +65,14 @@ function columnsFor(nameOf: (id: string | null) => string | undefined): Record<s
   };
 }
 
-async function* pagesOf({ sql }: Reader, branchId: string, { from, to }: ExportRange): AsyncGenerator<Waybill[]> {
+async function* pagesOf(reader: Reader, branchId: string, { from, to }: ExportRange): AsyncGenerator<Waybill[]> {
   for (let after: number | undefined = -1; after !== undefined;) {
-    const rows: { seq: number; document: string }[] = await sql
+    const seqs = seqsOfBranch(branchId, () => sql`seq > ${after} and date between ${from} and ${to}`);
+    const rows: { seq: number; document: string }[] = await reader.sql
       .selectFrom('waybills')
       .select(['seq', 'document'])
-      .where('branchId', '=', branchId)
-      .where('seq', '>', after)
-      .where((row) => row.between('date', from, to))
+      .where(sql<boolean>`seq in (${seqs} order by seq limit ${PAGE_ROWS})`)
       .orderBy('seq')
-      .limit(PAGE_ROWS)
       .execute();
     if (rows.length > 0) yield rows.map(waybillOf);
     after = rows[PAGE_ROWS - 1]?.seq;

@@ -3,8 +3,11 @@ import { createHmac } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 
 import type { Database } from '../db';
+import { keeping } from '../keeping';
 
 export const ACCESS_TOKEN_MS = 15 * 60_000;
+
+const KEPT_TOKENS = 5_000;
 
 export type TokenMint = {
   accessToken(sessionId: string): string;
@@ -23,13 +26,14 @@ export async function openTokenMint({ sql, now }: Database): Promise<TokenMint> 
     .executeTakeFirstOrThrow();
   const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
   // The library would judge expiry by the system's clock, and the server has its own.
-  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true, cache: true });
+  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  const claimsOf = keeping<{ sid: string; exp: number }>(KEPT_TOKENS, verify);
 
   return {
     accessToken: (sid) => sign({ sid, exp: Math.floor((now() + ACCESS_TOKEN_MS) / 1000) }),
     sessionIdOf(accessToken) {
       try {
-        const { sid, exp } = verify(accessToken) as { sid: string; exp: number };
+        const { sid, exp } = claimsOf(accessToken);
         return now() < exp * 1000 ? sid : null;
       } catch {
         return null;

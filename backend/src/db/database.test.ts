@@ -54,12 +54,15 @@ test('while another process writes, a write waits its turn and reads go on', asy
   expect(await waiting).toEqual(['first']);
 });
 
-test('writes past the queue’s limit are shed, and the rest finish', async () => {
-  const { db } = await serverForTest();
-  const outcomes = await Promise.allSettled(Array.from({ length: 5_000 }, () => db.write(async () => null)));
-  expect(outcomes[0].status).toBe('fulfilled');
-  expect(outcomes.at(-1).reason).toBeInstanceOf(Overloaded);
-});
+test.each(['write', 'writeRehearsed'])(
+  'calls of %s past the queue’s limit are shed, and the rest finish',
+  async (write) => {
+    const { db } = await serverForTest();
+    const outcomes = await Promise.allSettled(Array.from({ length: 5_000 }, () => db[write](async () => null)));
+    expect(outcomes[0].status).toBe('fulfilled');
+    expect(outcomes.at(-1).reason).toBeInstanceOf(Overloaded);
+  },
+);
 
 test('closing waits for the writes that were accepted', async () => {
   const { location, db: other } = await serverForTest({ file: fileForTest() });

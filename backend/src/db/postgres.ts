@@ -1,7 +1,19 @@
-import { PostgresDialect, type Dialect } from 'kysely';
+import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 
-export function postgresDialect(url: string): Dialect {
+import { builderFor } from './builder';
+import type { Backend } from './types';
+
+/** The text of each prepared query, with the name under which every connection keeps it parsed and planned. */
+const names = new Map<string, string>();
+
+/** Kysely has no way to name a statement, so the client does. */
+function nameStatements(client: pg.PoolClient): void {
+  const query = client.query.bind(client);
+  Object.assign(client, { query: (text: string, values: unknown[]) => query({ text, values, name: names.get(text) }) });
+}
+
+export function openPostgres(url: string): Backend {
   // Cents, counts and milliseconds all fit a JavaScript number exactly.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -18,5 +30,18 @@ export function postgresDialect(url: string): Dialect {
   // A lost connection fails the query that uses it and is replaced. Unheard, its event would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  pool.on('connect', nameStatements);
+  const db = builderFor(new PostgresDialect({ pool }));
+  return {
+    sql: db,
+    close: () => db.destroy(),
+    readerOn: (sql) => ({
+      engine: 'postgres',
+      sql,
+      async run(query, parameters) {
+        if (!names.has(query.sql)) names.set(query.sql, `waybills_${names.size}`);
+        return (await sql.executeQuery({ ...query, parameters })).rows;
+      },
+    }),
+  };
 }

@@ -1,7 +1,7 @@
 import { sql, type Compilable, type CompiledQuery, type Kysely, type RawBuilder } from 'kysely';
 
 import type { Tables } from './tables';
-import type { Engine, Reader } from './types';
+import type { Engine, Hint, Reader } from './types';
 
 class Slot {
   constructor(readonly name: string) {}
@@ -16,15 +16,16 @@ const slots = new Proxy({}, { get: (_, name: string) => sql.val(new Slot(name)) 
  * several times as much as SQLite takes to run it. `build` gets a slot for each of the values given at run time.
  */
 export function prepared<Values, Row>(
-  build: (db: Kysely<Tables>, slots: Slots<Values>) => Compilable<Row>,
-): (reader: Reader, values: Values) => Promise<Row[]> {
+  build: (db: Kysely<Tables>, slots: Slots<Values>, engine: Engine) => Compilable<Row>,
+): (reader: Reader, values: Values, hint?: Hint) => Promise<Row[]> {
   const compiled: Partial<Record<Engine, CompiledQuery<Row>>> = {};
-  return async (reader, values) => {
-    const query = (compiled[reader.engine] ??= build(reader.sql, slots as Slots<Values>).compile());
-    const parameters = query.parameters.map((value) =>
-      value instanceof Slot ? values[value.name as keyof Values] : value,
-    );
-    return (await reader.sql.executeQuery<Row>({ ...query, parameters })).rows;
+  return (reader, values, hint) => {
+    const query = (compiled[reader.engine] ??= build(reader.sql, slots as Slots<Values>, reader.engine).compile());
+    const parameters: unknown[] = [];
+    for (const value of query.parameters) {
+      parameters.push(value instanceof Slot ? values[value.name as keyof Values] : value);
+    }
+    return reader.run(query, parameters, hint) as Promise<Row[]>;
   };
 }
 

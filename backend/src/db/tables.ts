@@ -67,10 +67,10 @@ export type Tables = {
 
   parties: Omit<Party, 'deleted'> & { deleted: 0 | 1 };
   waybills: WaybillRow;
-  /** A waybill's ledger lines summed by direction and counterparty, for the day summary. */
-  ledgerSums: { waybillSeq: number; direction: LedgerDirection; counterparty: string | null; amountCents: number };
+  /** A waybill's ledger lines summed by direction and counterparty, for the day summary. Nobody is `''`. */
+  ledgerSums: { waybillSeq: number; direction: LedgerDirection; counterparty: string; amountCents: number };
   /** SQLite only: the waybills that its search index has yet to take in. */
-  searchBacklog: { seq: number; branchId: string };
+  searchBacklog: { seq: number; branchId: string; tokens: string };
   history: Omit<HistoryEntry, 'changes'> & { waybillSeq: number; changes: string };
   numberCounters: { branchId: string; date: string; lastSequence: number };
   numberLeases: Lease & { installationId: string };

@@ -1,4 +1,5 @@
 import { invalid, Refused } from '@waybills/domain';
+import { sql } from 'kysely';
 
 import { prepared, type Reader, type Slots } from '../db';
 
@@ -18,22 +19,22 @@ type Referring = { orgId: string } & Partial<Record<Field, string | null>>;
 const FIELDS = Object.keys(REFERENCES) as Field[];
 
 // A deleted party is still found: a device may have picked it before it heard of the deletion.
-const selectOwners = prepared((db, record: Slots<Referring>) =>
-  db.selectNoFrom(
-    FIELDS.map((field) =>
-      db
-        .selectFrom(TABLES[REFERENCES[field]])
-        .select('orgId')
-        .where('id', '=', record[field].$castTo<string>())
-        .as(field),
-    ),
-  ),
+const selectUnknown = prepared((db, record: Slots<Referring>) =>
+  FIELDS.map((field) => {
+    const named = db
+      .selectFrom(TABLES[REFERENCES[field]])
+      .select('id')
+      .where('id', '=', record[field].$castTo<string>())
+      .where('orgId', '=', record.orgId);
+    return db
+      .selectNoFrom(sql.lit(field).as('field'))
+      .where(sql<boolean>`cast(${record[field]} as text) is not null and not exists ${named}`);
+  }).reduce((all, one) => all.unionAll(one)),
 );
 
 /** Refuses a waybill or party that names a city or party which its organisation does not have. */
 export async function checkReferences(reader: Reader, record: Referring): Promise<void> {
-  const [owners] = await selectOwners(reader, record);
-  const unknown = FIELDS.filter((field) => record[field] && owners![field] !== record.orgId);
+  const unknown = await selectUnknown(reader, record, { expectsNone: true });
   if (unknown.length === 0) return;
-  throw new Refused(invalid(Object.fromEntries(unknown.map((field) => [field, `No such ${REFERENCES[field]}`]))));
+  throw new Refused(invalid(Object.fromEntries(unknown.map(({ field }) => [field, `No such ${REFERENCES[field]}`]))));
 }

@@ -22,6 +22,6 @@ export type Api = FastifyInstance<
 export const byId = z.object({ id: uuidField });
 
 /** Sends JSON as it is stored, which spares parsing and checking what the server wrote itself. */
-export function sendJson(reply: FastifyReply, json: string): FastifyReply {
+export function sendJson(reply: FastifyReply, json: string | Buffer): FastifyReply {
   return reply.type('application/json; charset=utf-8').send(json);
 }

@@ -9,7 +9,7 @@ import { prepared, slotsOf, type Slots, type Tables, type Writer } from '../db';
 const KEY = 'idempotency-key';
 const DEEPEST_BODY = 32;
 
-export const writeHeadersSchema = z.looseObject({
+export const writeHeadersSchema = z.object({
   [KEY]: z
     .string()
     .regex(/^[ -~]{1,200}$/, 'Use 1 to 200 printable ASCII characters')
@@ -32,9 +32,8 @@ function sorted(value: unknown, depth = 0): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (depth > DEEPEST_BODY) throw new Refused(invalid({ body: `Nested too deeply: the limit is ${DEEPEST_BODY}` }));
   if (Array.isArray(value)) return value.map((item) => sorted(item, depth + 1));
-  const copy: Record<string, unknown> = {};
-  for (const name of Object.keys(value).sort()) copy[name] = sorted(value[name as keyof object], depth + 1);
-  return copy;
+  const names = Object.keys(value).sort();
+  return { names, values: names.map((name) => sorted(value[name as keyof object], depth + 1)) };
 }
 
 /**
@@ -47,7 +46,7 @@ export async function once(writer: Writer, request: FastifyRequest, write: () =>
 
   const { method, routeOptions, params, body, caller } = request;
   const requestHash = hash('sha256', JSON.stringify([method, routeOptions.url, params, sorted(body ?? {})]), 'base64');
-  const [earlier] = await selectResult(writer, { userId: caller.user.id, key });
+  const [earlier] = await selectResult(writer, { userId: caller.user.id, key }, { expectsNone: true });
   if (earlier?.requestHash === requestHash) return earlier.result;
   if (earlier) throw new Refused(invalid({ [KEY]: 'This key was already used for a different request' }));
 

@@ -16,10 +16,12 @@ export function judgedLater(schema: z.ZodType): z.ZodType<unknown> {
 }
 
 export function checkWithZod(api: FastifyInstance): void {
-  api.setValidatorCompiler<z.ZodType>(({ schema }) => (value) => {
+  api.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (value) => {
     if (leftToJudge.has(schema)) return { value };
     const { data, error } = schema.safeParse(value);
-    return error ? { error: new Refused(invalid(problemsOf(error))) } : { value: data };
+    if (error) return { error: new Refused(invalid(problemsOf(error))) };
+    // Once headers have been replaced, Fastify copies them all at each look.
+    return httpPart === 'headers' ? true : { value: data };
   });
   api.setSerializerCompiler(serializerCompiler);
 

@@ -8,6 +8,6 @@ export function allowed<Input>(verdict: Verdict<Input>): Input {
 }
 
 /** One field of a body that is not judged yet, for the access check that comes first. */
-export function peek(body: unknown, name: string, field: z.ZodType<string>): string | undefined {
+export function peek<Value>(body: unknown, name: string, field: z.ZodType<Value>): Value | undefined {
   return field.safeParse((body as Record<string, unknown> | null | undefined)?.[name]).data;
 }

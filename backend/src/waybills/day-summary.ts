@@ -40,7 +40,7 @@ const selectLedger = prepared((db, { branchId, day }: Slots<Day>) =>
     .where('day', '=', day)
     .where(IS_COUNTED)
     .groupBy(['direction', 'counterparty'])
-    .orderBy(sql`sum(amount_cents) desc, counterparty nulls last`),
+    .orderBy(sql`sum(amount_cents) desc, counterparty = '', counterparty`),
 );
 
 type Group = Awaited<ReturnType<typeof selectGroups>>[number];
@@ -64,11 +64,16 @@ function takingsOf(groups: Group[]): Tally & Dues {
 
 /** The database sums the day by clerk, method and status; the few groups that it returns are combined here. */
 export async function daySummary(db: Reader, day: Day): Promise<DaySummary> {
-  const [groups, ledger] = await Promise.all([selectGroups(db, day), selectLedger(db, day)]);
+  const [groups, ledger] = await Promise.all([
+    selectGroups(db, day, { isLong: true }),
+    selectLedger(db, day, { isLong: true }),
+  ]);
   const counted = groups.filter(({ status }) => status === 'submitted' || status === 'locked');
   const clerks = new Map(counted.map(({ submittedBy, name }) => [submittedBy!, name!]));
   const ledgerOf = (wanted: LedgerDirection): DaySummary['payables'] =>
-    ledger.flatMap(({ direction, ...line }) => (direction === wanted ? [line] : []));
+    ledger.flatMap(({ direction, counterparty, ...sums }) =>
+      direction === wanted ? [{ counterparty: counterparty || null, ...sums }] : [],
+    );
 
   return {
     branchId: day.branchId,

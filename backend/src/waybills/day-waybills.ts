@@ -1,13 +1,12 @@
-import type { DayFigure, DayWaybillsQuery, LedgerDirection, Page } from '@waybills/domain';
+import type { DayFigure, DayWaybillsQuery, LedgerDirection } from '@waybills/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Reader } from '../db';
 import type { Day } from './day-summary';
-import { newestPage, selectWaybills, within } from './list';
+import { limitOf, newestFirst, type StoredPage } from './pages';
 import { IS_COUNTED } from './rows';
-import type { Listed } from './search';
 
-type Filter = (key: string) => Expression<SqlBool>;
+type Filter = (key: Expression<string>) => Expression<SqlBool>;
 
 const counted = (condition: Expression<unknown>): Expression<SqlBool> => sql`${IS_COUNTED} and (${condition})`;
 
@@ -16,7 +15,7 @@ const withLedgerLine =
   (counterparty) =>
     counted(sql`exists (
       select 1 from ledger_sums
-      where waybill_seq = seq and direction = ${direction} and coalesce(counterparty, '') = ${counterparty}
+      where waybill_seq = seq and direction = ${direction} and counterparty = ${counterparty}
     )`);
 
 const FILTERS: Record<DayFigure, Filter> = {
@@ -32,9 +31,20 @@ const FILTERS: Record<DayFigure, Filter> = {
   voids: () => sql`status = 'voided'`,
 };
 
+const PAGES = new Map(
+  Object.entries(FILTERS).map(([figure, filter]) => [
+    figure,
+    newestFirst<Day & { key: string }>(
+      (slots) => sql`(
+      select seq from waybills
+      where branch_id = ${slots.branchId} and day = ${slots.day} and seq < ${slots.before} and ${filter(slots.key)}
+      order by seq desc limit ${limitOf(slots)}
+    )`,
+    ),
+  ]),
+);
+
 /** The waybills behind one figure of a day's summary. */
-export function dayWaybills(db: Reader, day: Day, query: DayWaybillsQuery): Promise<Page<Listed>> {
-  const ofDay = selectWaybills(db).where((where) => where.and(day));
-  const inFigure = ofDay.where(FILTERS[query.figure](query.key ?? ''));
-  return newestPage(query, (span) => within(inFigure, span).execute());
+export function dayWaybills(db: Reader, day: Day, query: DayWaybillsQuery): Promise<StoredPage> {
+  return PAGES.get(query.figure)!(db, { ...day, key: query.key ?? '' }, query);
 }

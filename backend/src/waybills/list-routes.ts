@@ -21,8 +21,7 @@ export function listRoutes(api: Api, db: Database): void {
   api.get(
     '/waybills/lookup',
     { schema: { summary: 'Find a whole number in the user’s branches', querystring: lookupQuerySchema, response } },
-    async ({ caller, query }, reply) =>
-      sendWaybills(reply, { items: await lookUpNumber(db, caller, query.number), nextCursor: null }),
+    async ({ caller, query }, reply) => sendWaybills(reply, await lookUpNumber(db, caller, query.number)),
   );
 
   api.get(
@@ -30,7 +29,7 @@ export function listRoutes(api: Api, db: Database): void {
     { schema: { summary: 'A consignor’s last shipment', querystring: lastShipmentQuerySchema, response } },
     async ({ caller, query }, reply) => {
       await branchAccess(db, caller, query.branchId);
-      return sendWaybills(reply, { items: await lastShipment(db, query), nextCursor: null });
+      return sendWaybills(reply, await lastShipment(db, query));
     },
   );
 }

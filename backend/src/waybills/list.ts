@@ -1,55 +1,38 @@
-import { searchTerms, type Page, type WaybillQuery } from '@waybills/domain';
-import * as z from 'zod';
+import { searchTerms, type WaybillQuery } from '@waybills/domain';
 
-import { prepared, type Reader, type Slots } from '../db';
+import type { Reader } from '../db';
 import { changedAfter, changePosition } from '../http/changes';
-import { pageOf, readCursor, type Paging } from '../http/paging';
-import { matching, SEARCH_INDEX, wantedTokens, type Listed, type WaybillSelect } from './search';
+import { pageOf } from '../http/paging';
+import { newestFirst, newestOfBranch, storedPageOf, type StoredPage } from './pages';
+import { foundByIndex, matching, searchLookup, type Filter } from './search';
 
-/** At most `limit` rows, from the newest that is older than `before`. */
-type Span = { before: number; limit: number };
+const pageOfBranch = newestFirst<Pick<Filter, 'branchId' | 'status'>>((slots) => newestOfBranch(slots, slots.status));
 
-const seqSchema = z.int();
-
-export const selectWaybills = (db: Pick<Reader, 'sql'>): WaybillSelect =>
-  db.sql.selectFrom('waybills').select(['seq', 'document']);
-
-export const within = (rows: WaybillSelect, { before, limit }: Span | Slots<Span>): WaybillSelect =>
-  rows.where('seq', '<', before).orderBy('seq', 'desc').limit(limit);
-
-const selectNewest = prepared((sql, span: Slots<Span & { branchId: string }>) =>
-  within(selectWaybills({ sql }).where('branchId', '=', span.branchId), span),
+const pageOfShortSearch = newestFirst<Filter>((slots, engine) =>
+  newestOfBranch(slots, slots.status, matching(slots, engine)),
 );
 
-export function newestPage(paging: Paging, fetch: (span: Span) => Promise<Listed[]>): Promise<Page<Listed>> {
-  const before = readCursor(paging.cursor, seqSchema) ?? Number.MAX_SAFE_INTEGER;
-  return pageOf(
-    paging,
-    (limit) => fetch({ before, limit }),
-    ({ seq }) => seq,
-  );
+const pageOfSearch = foundByIndex<Filter>(matching);
+
+async function pageOfChanges(db: Reader, query: WaybillQuery, filter: Filter | null): Promise<StoredPage> {
+  const { branchId, status } = query;
+  const changed = db.sql
+    .selectFrom('waybills')
+    .select(['document', 'updatedAt', 'id'])
+    .where((where) => where.and(status ? { branchId, status } : { branchId }))
+    .$if(filter !== null, (rows) => rows.where(matching(filter!, db.engine)))
+    .where(changedAfter(query))
+    .orderBy('updatedAt')
+    .orderBy('id');
+  return storedPageOf(await pageOf(query, (limit) => changed.limit(limit).execute(), changePosition));
 }
 
-export function listWaybills(db: Reader, query: WaybillQuery): Promise<Page<Listed>> {
+export function listWaybills(db: Reader, query: WaybillQuery): Promise<StoredPage> {
   const { branchId, status = null, q, updatedSince } = query;
   const filter = q ? { branchId, status, ...searchTerms(q) } : null;
-  const filtered = (): WaybillSelect => {
-    const inScope = selectWaybills(db).where((where) => where.and(status ? { branchId, status } : { branchId }));
-    return filter ? inScope.where(matching(db.engine, filter)) : inScope;
-  };
+  if (updatedSince) return pageOfChanges(db, query, filter);
+  if (!filter) return pageOfBranch(db, { branchId, status }, query);
 
-  if (updatedSince) {
-    const changed = filtered()
-      .select(['updatedAt', 'id'])
-      .where(changedAfter(query))
-      .orderBy('updatedAt')
-      .orderBy('id');
-    return pageOf(query, (limit) => changed.limit(limit).execute(), changePosition);
-  }
-
-  const tokens = filter && wantedTokens(filter);
-  return newestPage(query, (span) => {
-    if (tokens) return SEARCH_INDEX[db.engine].find(db, { ...filter, tokens, ...span });
-    return filter || status ? within(filtered(), span).execute() : selectNewest(db, { branchId, ...span });
-  });
+  const lookup = searchLookup(filter);
+  return lookup ? pageOfSearch(db, { ...filter, ...lookup }, query) : pageOfShortSearch(db, filter, query);
 }

@@ -2,8 +2,13 @@ import { autoNumber, LAST_SERVER_SEQUENCE, numberKey, Refused, type LocalDate } 
 
 import { prepared, slotsOf, type Reader, type Slots, type Tables, type Writer } from '../db';
 
-const selectHolder = prepared((db, { orgId, key }: Slots<{ orgId: string; key: string }>) =>
-  db.selectFrom('waybills').select('id').where('orgId', '=', orgId).where('numberKey', '=', key),
+const selectHolder = prepared((db, { orgId, key, ownId }: Slots<{ orgId: string; key: string; ownId: string }>) =>
+  db
+    .selectFrom('waybills')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('numberKey', '=', key)
+    .where('id', '!=', ownId),
 );
 const selectCounter = prepared((db, { branchId, date }: Slots<{ branchId: string; date: LocalDate }>) =>
   db
@@ -19,10 +24,10 @@ const putCounter = prepared((db, counter: Slots<Tables['numberCounters']>) =>
     .onConflict((conflict) => conflict.columns(['branchId', 'date']).doUpdateSet(slotsOf(counter, ['lastSequence']))),
 );
 
-/** The id of the waybill that has a number, voided or not. */
-export async function holderOf(reader: Reader, orgId: string, number: string): Promise<string | null> {
-  const [holder] = await selectHolder(reader, { orgId, key: numberKey(number) });
-  return holder?.id ?? null;
+/** Whether a waybill other than `ownId` has the number, voided or not. */
+export async function isNumberUsed(reader: Reader, orgId: string, number: string, ownId = ''): Promise<boolean> {
+  const holders = await selectHolder(reader, { orgId, key: numberKey(number), ownId }, { expectsNone: true });
+  return holders.length > 0;
 }
 
 /** Hands out a branch's next number of a date, skipping any that somebody typed. None is handed out twice. */
@@ -30,7 +35,7 @@ export async function reserveNumber(writer: Writer, branchId: string, date: Loca
   const { orgId, code, lastSequence } = (await selectCounter(writer, { branchId, date }))[0]!;
   for (let sequence = (lastSequence ?? 0) + 1; sequence <= LAST_SERVER_SEQUENCE; sequence++) {
     const number = autoNumber(code, date, sequence);
-    if (await holderOf(writer, orgId, number)) continue;
+    if (await isNumberUsed(writer, orgId, number)) continue;
     await putCounter(writer, { branchId, date, lastSequence: sequence });
     return number;
   }

@@ -17,7 +17,7 @@ export function recordRoutes(api: Api, db: Database): void {
   const handle =
     (write: WaybillWrite) =>
     async (request: WaybillRequest, reply: FastifyReply): Promise<void> =>
-      sendJson(reply, await db.write((writer) => write(writer, request, db.now())));
+      sendJson(reply, await db.writeRehearsed((writer) => write(writer, request, db.now())));
 
   api.get(
     '/waybills/:id',

@@ -1,13 +1,13 @@
-import { pageSchema, waybillSchema, type Page } from '@waybills/domain';
+import { pageSchema, waybillSchema } from '@waybills/domain';
 import type { FastifyReply } from 'fastify';
 
 import { sendJson } from '../http/api';
-import type { Listed } from './search';
+import type { StoredPage } from './pages';
 
 export const ONE_WAYBILL = { 200: waybillSchema };
 export const WAYBILL_PAGE = { 200: pageSchema(waybillSchema) };
 
-export function sendWaybills(reply: FastifyReply, { items, nextCursor }: Page<Listed>): FastifyReply {
-  const documents = items.map(({ document }) => document).join();
-  return sendJson(reply, `{"items":[${documents}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+export function sendWaybills(reply: FastifyReply, { documents, nextCursor }: StoredPage): FastifyReply {
+  const parts = ['{"items":[', documents, `],"nextCursor":${JSON.stringify(nextCursor)}}`];
+  return sendJson(reply, Buffer.concat(parts.map((part) => (typeof part === 'string' ? Buffer.from(part) : part))));
 }

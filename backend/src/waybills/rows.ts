@@ -1,12 +1,27 @@
 import { hash } from 'node:crypto';
 
-import { foldText, numberKey, waybillSearchKeys, type Waybill } from '@waybills/domain';
-import { sql } from 'kysely';
+import { foldText, numberKey, WAYBILL_STATUSES, waybillSearchKeys, type Waybill } from '@waybills/domain';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 
 import type { Tables, WaybillRow } from '../db';
 
 /** Submitted or locked. Said by exclusion, which keeps the planner off the index by status. */
 export const IS_COUNTED = sql<boolean>`status not in ('draft', 'voided')`;
+
+/**
+ * Selects the `seq` of a branch's waybills that meet a condition. A branch is indexed only by status, so this is one
+ * range for each. Ordered by `seq`, the database merges them for only as long as a limit needs.
+ */
+export function seqsOfBranch(
+  branchId: Expression<string> | string,
+  condition: (status: Expression<string>) => Expression<SqlBool>,
+): RawBuilder<unknown> {
+  const ranges = WAYBILL_STATUSES.map(sql.lit).map(
+    (status) =>
+      sql`select seq from waybills where branch_id = ${branchId} and status = ${status} and ${condition(status)}`,
+  );
+  return sql.join(ranges, sql` union all `);
+}
 
 export const seqOf = (waybill: Waybill): number => Date.parse(waybill.createdAt);
 
@@ -44,7 +59,8 @@ export function rowOf(waybill: Waybill): WaybillRow {
 
 export function ledgerSumsOf(waybill: Waybill): Tables['ledgerSums'][] {
   const sums: Tables['ledgerSums'][] = [];
-  for (const { direction, counterparty, amountCents } of waybill.ledgerLines) {
+  for (const { direction, counterparty: named, amountCents } of waybill.ledgerLines) {
+    const counterparty = named ?? '';
     const sum = sums.find((other) => other.direction === direction && other.counterparty === counterparty);
     if (sum) sum.amountCents += amountCents;
     else sums.push({ waybillSeq: seqOf(waybill), direction, counterparty, amountCents });

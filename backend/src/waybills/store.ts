@@ -1,6 +1,15 @@
 import { describeWrite, type HistoryEntry, type Waybill } from '@waybills/domain';
 
-import { prepared, slotsOf, type Reader, type Slots, type Tables, type WaybillRow, type Writer } from '../db';
+import {
+  prepared,
+  slotsOf,
+  type Hint,
+  type Reader,
+  type Slots,
+  type Tables,
+  type WaybillRow,
+  type Writer,
+} from '../db';
 import { ledgerSumsOf, rowOf, waybillOf } from './rows';
 import { SEARCH_INDEX } from './search';
 
@@ -50,8 +59,8 @@ const insertHistory = prepared((db, entry: Slots<Tables['history']>) =>
 );
 
 /** Looks in every organisation: the caller checks access. */
-export async function findWaybill(reader: Reader, id: string): Promise<Waybill | null> {
-  const [row] = await selectById(reader, { id });
+export async function findWaybill(reader: Reader, id: string, hint?: Hint): Promise<Waybill | null> {
+  const [row] = await selectById(reader, { id }, hint);
   return row ? waybillOf(row) : null;
 }
 

@@ -9,6 +9,7 @@ import {
   localDate,
   NUMBER_USED,
   Refused,
+  versionField,
 } from '@waybills/domain';
 import type { FastifyRequest } from 'fastify';
 
@@ -18,7 +19,7 @@ import { checkReferences } from '../directory/references';
 import { once } from '../http/idempotency';
 import { allowed, peek } from '../http/verdict';
 import { waybillAccess } from './access';
-import { holderOf } from './numbers';
+import { isNumberUsed } from './numbers';
 import { findWaybill, storeWaybill, type Author } from './store';
 
 export type WaybillRequest = FastifyRequest<{ Params: { id: string } }>;
@@ -34,7 +35,7 @@ export const saveWaybill: WaybillWrite = async (writer, request, now) => {
     body,
     params: { id },
   } = request;
-  const stored = await findWaybill(writer, id);
+  const stored = await findWaybill(writer, id, { expectsNone: peek(body, 'version', versionField) === 0 });
   const branchId = stored?.branchId ?? peek(body, 'branchId', idField);
   if (!branchId) throw new Refused(invalid({ branchId: 'Give the id of the waybill’s branch' }));
   const { orgId, role, userId } = await branchAccess(writer, caller, branchId, stored ? 'waybill' : 'branch');
@@ -43,8 +44,7 @@ export const saveWaybill: WaybillWrite = async (writer, request, now) => {
     const input = allowed(judgeSave(role, stored, body));
     const waybill = afterSave(stored, input, { id, orgId, userId, at: writer.at, today: localDate(now) });
     await checkReferences(writer, waybill);
-    const holder = waybill.number && (await holderOf(writer, orgId, waybill.number));
-    if (holder && holder !== id) throw new Refused(NUMBER_USED);
+    if (waybill.number && (await isNumberUsed(writer, orgId, waybill.number, id))) throw new Refused(NUMBER_USED);
     return storeWaybill(writer, stored, waybill, authorOf(request));
   });
 };

@@ -2,7 +2,7 @@ import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
@@ -30,10 +30,10 @@ export type Installation = {
 };
 
 // Under node_modules, so that the bundle finds its native packages.
-const COMMAND = resolve(import.meta.dirname, `../../../../node_modules/.cache/waybills-${process.pid}.mjs`);
+const COMMAND = resolve(import.meta.dirname, `../../../../node_modules/.cache/waybills-${process.pid}/waybills.mjs`);
 
 beforeAll(() => buildServer(COMMAND));
-afterAll(() => rmSync(COMMAND));
+afterAll(() => rmSync(dirname(COMMAND), { recursive: true }));
 
 /**
  * The bundled command with an empty folder of its own, until the test ends. Its database is PostgreSQL when

@@ -13,7 +13,12 @@ const BY_ENGINE = {
       create virtual table waybill_search using fts5 (
         tokens, content = '', contentless_delete = 1, detail = none, tokenize = 'ascii'
       );
-      create table search_backlog (seq integer primary key, branch_id text not null)`,
+      create table search_backlog (seq integer primary key, branch_id text not null, tokens text not null);
+      create trigger index_search_backlog after insert on search_backlog
+      when (select count(*) from search_backlog) >= 250 begin
+        insert or replace into waybill_search (rowid, tokens) select seq, tokens from search_backlog order by seq; --
+        delete from search_backlog; --
+      end`,
   },
   postgres: {
     // Compared byte by byte, as SQLite and JavaScript do, whatever the database's locale.
@@ -53,14 +58,14 @@ const schema = ({ text, bigint, clustered, searchIndex }: (typeof BY_ENGINE)[Eng
     name ${text} not null,
     password_hash ${text},
     disabled_at ${text}
-  );
+  ) ${clustered};
   create table memberships (
     user_id ${text} not null references users,
     org_id ${text} not null references organizations,
     role ${text} not null,
     branch_ids ${text} not null,
     primary key (user_id, org_id)
-  );
+  ) ${clustered};
   create table service_keys (
     id ${text} primary key,
     org_id ${text} not null references organizations,
@@ -76,7 +81,7 @@ const schema = ({ text, bigint, clustered, searchIndex }: (typeof BY_ENGINE)[Eng
     token_hash ${text} not null unique,
     previous_hash ${text} unique,
     expires_at ${text} not null
-  );
+  ) ${clustered};
   create index sessions_by_user on sessions (user_id);
   create table sign_in_failures (email_hash ${text} not null, address ${text} not null, at ${text} not null);
   create index sign_in_failures_by_email on sign_in_failures (email_hash, address);
@@ -128,15 +133,14 @@ const schema = ({ text, bigint, clustered, searchIndex }: (typeof BY_ENGINE)[Eng
     search_digits ${text} not null,
     document ${text} not null
   );
+  -- Each index costs every save about a page of the journal, so add one only where no other can serve.
   create unique index waybills_by_number on waybills (org_id, number_key);
-  create index waybills_by_branch on waybills (branch_id, seq);
   create index waybills_by_status on waybills (branch_id, status, seq);
   -- Holds all that the day summary reads, because a day's rows lie scattered among those of other branches.
   create index waybills_by_day on waybills (
     branch_id, day, seq, status, submitted_by, settlement_method,
     total_cents, split_prepaid_cents, split_collect_cents, cod_cents
   );
-  create index waybills_by_consignor on waybills (branch_id, consignor_key, seq);
   create index waybills_by_branch_change on waybills (branch_id, updated_at, id);
   create index waybills_by_change on waybills (org_id, updated_at, id);
   ${searchIndex};
@@ -144,10 +148,10 @@ const schema = ({ text, bigint, clustered, searchIndex }: (typeof BY_ENGINE)[Eng
   create table ledger_sums (
     waybill_seq ${bigint} not null,
     direction ${text} not null,
-    counterparty ${text},
-    amount_cents ${bigint} not null
-  );
-  create index ledger_sums_by_waybill on ledger_sums (waybill_seq, direction, counterparty, amount_cents);
+    counterparty ${text} not null,
+    amount_cents ${bigint} not null,
+    primary key (waybill_seq, direction, counterparty)
+  ) ${clustered};
   create table history (
     waybill_seq ${bigint} not null,
     at ${text} not null,
@@ -174,10 +178,11 @@ const schema = ({ text, bigint, clustered, searchIndex }: (typeof BY_ENGINE)[Eng
     primary key (branch_id, last_date, block)
   )`;
 
+/** A semicolon ends a statement only at the end of a line, which is why those inside a trigger are followed by `--`. */
 export function firstSchema(engine: Engine): Migration {
   return {
     async up(db) {
-      for (const statement of schema(BY_ENGINE[engine]).split(';')) await sql.raw(statement).execute(db);
+      for (const statement of schema(BY_ENGINE[engine]).split(/;$/m)) await sql.raw(statement).execute(db);
       await sql`insert into secrets values ('signing', ${randomBytes(32).toString('base64url')})`.execute(db);
     },
   };

@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 
 import { prepared, type Slots } from '../../db';
-import { matching } from './matching';
+import { limitOf, newestOfBranch } from '../pages';
 import { waybillTokens } from './tokens';
-import type { SearchIndex, WaybillSelect } from './types';
+import type { SearchIndex } from './types';
 
 /** How many of the newest rows are read, for each one wanted, before the index is asked. */
 const ROWS_READ_PER_MATCH = 10;
@@ -21,28 +21,26 @@ const putTokens = prepared((db, { seq, tokens }: Slots<{ seq: number; tokens: nu
 export const postgresIndex: SearchIndex = {
   put: (writer, row) => putTokens(writer, { seq: row.seq, tokens: waybillTokens(row) }),
 
-  async find({ sql: db }, search) {
-    const { branchId, tokens, before, limit } = search;
-    const pageOf = (rows: WaybillSelect): WaybillSelect =>
-      rows.where(matching('postgres', search)).orderBy('seq', 'desc').limit(limit);
-    const newest = db
-      .selectFrom('waybills')
-      .selectAll()
-      .where('branchId', '=', branchId)
-      .where('seq', '<', before)
-      .orderBy('seq', 'desc')
-      .limit(limit * ROWS_READ_PER_MATCH);
-    const recent = await pageOf(db.selectFrom(newest.as('waybills')).select(['seq', 'document'])).execute();
-    if (recent.length === limit) return recent;
-
-    const holdsAll = tokens.map((all) => sql`tokens @> ${all}::integer[]`);
+  select(search, condition) {
+    const { branchId, tokens, otherTokens, before } = search;
+    const limit = limitOf(search);
+    const matches = sql`branch_id = ${branchId} and ${condition} order by seq desc limit ${limit}`;
+    const newest = newestOfBranch(
+      { branchId, before, limit: sql`${limit} * ${sql.lit(ROWS_READ_PER_MATCH)}` },
+      sql`null`,
+    );
+    const isFull = sql`(select count(*) from recent) = ${limit}`;
+    const holds = (all: Expression<unknown>): Expression<unknown> =>
+      sql`tokens @> string_to_array(${all}, ' ')::integer[]`;
     // `seq + 0` keeps the planner from walking the primary key instead of the GIN index.
-    const found = sql`array(select seq from waybill_search where (${sql.join(holdsAll, sql` or `)}) and seq + 0 < ${before})`;
-    return pageOf(
-      db
-        .selectFrom('waybills')
-        .select(['seq', 'document'])
-        .where('seq', '=', sql<number>`any(${found})`),
-    ).execute();
+    return sql`(
+      with recent as materialized (select seq from waybills where seq = any(array${newest}) and ${matches})
+      select seq from recent where ${isFull}
+      union all (
+        select seq from waybills where not ${isFull} and seq = any(array(
+          select seq from waybill_search where (${holds(tokens)} or ${holds(otherTokens)}) and seq + 0 < ${before}
+        )) and ${matches}
+      )
+    )`;
   },
 };

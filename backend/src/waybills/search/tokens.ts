@@ -1,6 +1,6 @@
 import type { WaybillStatus } from '@waybills/domain';
 
-import type { Filter, Indexed } from './types';
+import type { Filter, Indexed, Lookup } from './types';
 
 /**
  * The piece that starts at each position of a text: as little as is rare enough to be worth looking up. That is one
@@ -35,12 +35,19 @@ function tokensOf(branchId: string, pieces: string[], status: WaybillStatus | nu
   return [...new Set((status ? [...pieces, status] : pieces).map((piece) => hashOf(piece, branch) >>> 1))];
 }
 
-export function waybillTokens({ branchId, searchText, searchDigits, status }: Indexed): number[] {
-  return tokensOf(branchId, [...piecesOf(`${searchText}\n${searchDigits}`), ...charactersOf(searchText)], status);
+export function waybillTokens({ branchId, searchText, searchDigits, consignorKey, status }: Indexed): number[] {
+  const pieces = [...piecesOf(`${searchText}\n${searchDigits}`), ...charactersOf(searchText)];
+  return tokensOf(branchId, consignorKey ? [...pieces, consignorKey] : pieces, status);
 }
 
-/** A match holds every token of at least one of these lists. Null when the terms are too short to look up. */
-export function wantedTokens({ branchId, status, text, digits }: Filter): number[][] | null {
+/** Null when the terms are too short to look up. */
+export function searchLookup({ branchId, status, text, digits }: Filter): Lookup | null {
   const covers = [...new Set([text, digits ?? text])].map(coverOf);
-  return covers.every((cover) => cover.length > 0) ? covers.map((cover) => tokensOf(branchId, cover, status)) : null;
+  if (covers.some((cover) => cover.length === 0)) return null;
+  const [tokens, otherTokens = null] = covers.map((cover) => tokensOf(branchId, cover, status).join(' '));
+  return { branchId, tokens: tokens!, otherTokens };
+}
+
+export function consignorLookup(branchId: string, consignorKey: string): Lookup {
+  return { branchId, tokens: tokensOf(branchId, [consignorKey], null).join(' '), otherTokens: null };
 }

@@ -1,18 +1,18 @@
 import type { SearchTerms, WaybillStatus } from '@waybills/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import type { Expression, SqlBool } from 'kysely';
 
-import type { Reader, Tables, WaybillRow } from '../../db';
+import type { Reader, Slots, WaybillRow } from '../../db';
+import type { Span } from '../pages';
 
-export type Listed = { seq: number; document: string };
-export type WaybillSelect = SelectQueryBuilder<Tables, 'waybills', Listed>;
-
-export type Indexed = Pick<WaybillRow, 'seq' | 'branchId' | 'status' | 'searchText' | 'searchDigits'>;
+export type Indexed = Pick<WaybillRow, 'seq' | 'branchId' | 'status' | 'consignorKey' | 'searchText' | 'searchDigits'>;
 
 export type Filter = SearchTerms & { branchId: string; status: WaybillStatus | null };
-export type Search = Filter & { tokens: number[][]; before: number; limit: number };
+
+/** A waybill is worth a look when it holds every token of either list. Each list is numbers separated by spaces. */
+export type Lookup = { branchId: string; tokens: string; otherTokens: string | null };
 
 export type SearchIndex = {
   put(writer: Reader, row: Indexed): Promise<unknown>;
-  /** The newest matches that are older than `before`. */
-  find(reader: Reader, search: Search): Promise<Listed[]>;
+  /** Selects the `seq` of the branch's waybills in a span that hold the tokens and meet the condition. */
+  select(search: Slots<Span & Lookup>, condition: Expression<SqlBool>): Expression<unknown>;
 };
