@@ -67,11 +67,16 @@ function columnsFor(nameOf: (id: string | null) => string | undefined): Record<s
 
 async function* pagesOf(reader: Reader, branchId: string, { from, to }: ExportRange): AsyncGenerator<Waybill[]> {
   for (let after: number | undefined = -1; after !== undefined;) {
-    const seqs = seqsOfBranch(branchId, () => sql`seq > ${after} and date between ${from} and ${to}`);
+    const seqs = seqsOfBranch(
+      reader.engine,
+      branchId,
+      () => sql`seq > ${after} and date between ${from} and ${to}`,
+      sql`order by seq limit ${PAGE_ROWS}`,
+    );
     const rows: { seq: number; document: string }[] = await reader.sql
       .selectFrom('waybills')
       .select(['seq', 'document'])
-      .where(sql<boolean>`seq in (${seqs} order by seq limit ${PAGE_ROWS})`)
+      .where(sql<boolean>`seq in ${seqs}`)
       .orderBy('seq')
       .execute();
     if (rows.length > 0) yield rows.map(waybillOf);

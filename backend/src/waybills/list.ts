@@ -6,10 +6,12 @@ import { pageOf } from '../http/paging';
 import { newestFirst, newestOfBranch, storedPageOf, type StoredPage } from './pages';
 import { foundByIndex, matching, searchLookup, type Filter } from './search';
 
-const pageOfBranch = newestFirst<Pick<Filter, 'branchId' | 'status'>>((slots) => newestOfBranch(slots, slots.status));
+const pageOfBranch = newestFirst<Pick<Filter, 'branchId' | 'status'>>((slots, engine) =>
+  newestOfBranch(engine, slots, slots.status),
+);
 
 const pageOfShortSearch = newestFirst<Filter>((slots, engine) =>
-  newestOfBranch(slots, slots.status, matching(slots, engine)),
+  newestOfBranch(engine, slots, slots.status, matching(slots, engine)),
 );
 
 const pageOfSearch = foundByIndex<Filter>(matching);

@@ -29,15 +29,17 @@ export const limitOf = ({ limit }: Slots<Span>): Expression<number> => sql`cast(
 
 /** The `seq` of a branch's newest waybills in a span that have the status, if one is given, and meet a condition. */
 export function newestOfBranch(
+  engine: Engine,
   span: Slots<Span & { branchId: string }>,
   status: Expression<WaybillStatus | null>,
   condition: Expression<SqlBool> = sql`true`,
 ): RawBuilder<unknown> {
-  const seqs = seqsOfBranch(
+  return seqsOfBranch(
+    engine,
     span.branchId,
     (each) => sql`coalesce(${status}, ${each}) = ${each} and seq < ${span.before} and ${condition}`,
+    sql`order by seq desc limit ${limitOf(span)}`,
   );
-  return sql`(${seqs} order by seq desc limit ${limitOf(span)})`;
 }
 
 /**

@@ -3,24 +3,27 @@ import { hash } from 'node:crypto';
 import { foldText, numberKey, WAYBILL_STATUSES, waybillSearchKeys, type Waybill } from '@waybills/domain';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 
-import type { Tables, WaybillRow } from '../db';
+import type { Engine, Tables, WaybillRow } from '../db';
 
 /** Submitted or locked. Said by exclusion, which keeps the planner off the index by status. */
 export const IS_COUNTED = sql<boolean>`status not in ('draft', 'voided')`;
 
 /**
- * Selects the `seq` of a branch's waybills that meet a condition. A branch is indexed only by status, so this is one
- * range for each. Ordered by `seq`, the database merges them for only as long as a limit needs.
+ * Selects the `seq` of a branch's waybills that meet a condition, in an order and up to a limit that `firstOnes` gives.
+ * A branch is indexed only by status, so the database merges one range for each, as far as the limit needs.
  */
 export function seqsOfBranch(
+  engine: Engine,
   branchId: Expression<string> | string,
   condition: (status: Expression<string>) => Expression<SqlBool>,
+  firstOnes: Expression<unknown>,
 ): RawBuilder<unknown> {
-  const ranges = WAYBILL_STATUSES.map(sql.lit).map(
-    (status) =>
-      sql`select seq from waybills where branch_id = ${branchId} and status = ${status} and ${condition(status)}`,
-  );
-  return sql.join(ranges, sql` union all `);
+  const ranges = WAYBILL_STATUSES.map(sql.lit).map((status) => {
+    const range = sql`select seq from waybills where branch_id = ${branchId} and status = ${status} and ${condition(status)}`;
+    // PostgreSQL merges only ranges that are ordered themselves, and SQLite only those that are not.
+    return engine === 'postgres' ? sql`(${range} ${firstOnes})` : range;
+  });
+  return sql`(${sql.join(ranges, sql` union all `)} ${firstOnes})`;
 }
 
 export const seqOf = (waybill: Waybill): number => Date.parse(waybill.createdAt);

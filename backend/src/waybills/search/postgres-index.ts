@@ -5,8 +5,10 @@ import { limitOf, newestOfBranch } from '../pages';
 import { waybillTokens } from './tokens';
 import type { SearchIndex } from './types';
 
-/** How many of the newest rows are read, for each one wanted, before the index is asked. */
-const ROWS_READ_PER_MATCH = 10;
+/** With this many holders a term may be common. */
+const MANY_HOLDERS = sql.lit(1_000);
+/** How many of the newest rows are read for each match wanted, before all the holders are. */
+const ROWS_READ_PER_MATCH = sql.lit(10);
 
 const putTokens = prepared((db, { seq, tokens }: Slots<{ seq: number; tokens: number[] }>) => ({
   compile: () =>
@@ -14,9 +16,12 @@ const putTokens = prepared((db, { seq, tokens }: Slots<{ seq: number; tokens: nu
           on conflict (seq) do update set tokens = excluded.tokens`.compile(db),
 }));
 
+const holds = (tokens: Expression<unknown>): Expression<unknown> =>
+  sql`tokens @> string_to_array(${tokens}, ' ')::integer[]`;
+
 /**
- * GIN finds every match before any can be sorted, which is quick for a rare term and slow for a common one. A common
- * one fills its page from the newest rows, so those are tried first.
+ * GIN reads every holder of the tokens before any can be sorted, which is quick for a rare term and slow for a common
+ * one. So once they prove to be many, the newest rows are tried, from which a common term fills its page.
  */
 export const postgresIndex: SearchIndex = {
   put: (writer, row) => putTokens(writer, { seq: row.seq, tokens: waybillTokens(row) }),
@@ -24,23 +29,23 @@ export const postgresIndex: SearchIndex = {
   select(search, condition) {
     const { branchId, tokens, otherTokens, before } = search;
     const limit = limitOf(search);
-    const matches = sql`branch_id = ${branchId} and ${condition} order by seq desc limit ${limit}`;
+    const matchesAmong = (seqs: Expression<unknown>): Expression<unknown> => sql`
+      select seq from waybills where seq = any(${seqs}) and branch_id = ${branchId} and ${condition}
+      order by seq desc limit ${limit}`;
     const newest = newestOfBranch(
-      { branchId, before, limit: sql`${limit} * ${sql.lit(ROWS_READ_PER_MATCH)}` },
+      'postgres',
+      { branchId, before, limit: sql`${limit} * ${ROWS_READ_PER_MATCH}` },
       sql`null`,
     );
-    const isFull = sql`(select count(*) from recent) = ${limit}`;
-    const holds = (all: Expression<unknown>): Expression<unknown> =>
-      sql`tokens @> string_to_array(${all}, ' ')::integer[]`;
     // `seq + 0` keeps the planner from walking the primary key instead of the GIN index.
     return sql`(
-      with recent as materialized (select seq from waybills where seq = any(array${newest}) and ${matches})
-      select seq from recent where ${isFull}
-      union all (
-        select seq from waybills where not ${isFull} and seq = any(array(
-          select seq from waybill_search where (${holds(tokens)} or ${holds(otherTokens)}) and seq + 0 < ${before}
-        )) and ${matches}
-      )
+      with holders as materialized (
+        select seq from waybill_search where (${holds(tokens)} or ${holds(otherTokens)}) and seq + 0 < ${before}
+      ), recent as materialized (${matchesAmong(sql`array${newest}`)})
+      ${matchesAmong(sql`case
+        when exists (select from holders offset ${MANY_HOLDERS}) and (select count(*) from recent) = ${limit}
+        then array(select seq from recent) else array(select seq from holders)
+      end`)}
     )`;
   },
 };
