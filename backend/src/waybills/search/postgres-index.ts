@@ -1,12 +1,14 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 
 import { prepared, type Slots } from '../../db';
-import { matching } from './matching';
+import { limitOf, newestOfBranch } from '../pages';
 import { waybillTokens } from './tokens';
-import type { SearchIndex, WaybillSelect } from './types';
+import type { SearchIndex } from './types';
 
-/** How many of the newest rows are read, for each one wanted, before the index is asked. */
-const ROWS_READ_PER_MATCH = 10;
+/** With this many holders a term may be common. */
+const MANY_HOLDERS = sql.lit(1_000);
+/** How many of the newest rows are read for each match wanted, before all the holders are. */
+const ROWS_READ_PER_MATCH = sql.lit(10);
 
 const putTokens = prepared((db, { seq, tokens }: Slots<{ seq: number; tokens: number[] }>) => ({
   compile: () =>
@@ -14,35 +16,36 @@ const putTokens = prepared((db, { seq, tokens }: Slots<{ seq: number; tokens: nu
           on conflict (seq) do update set tokens = excluded.tokens`.compile(db),
 }));
 
+const holds = (tokens: Expression<unknown>): Expression<unknown> =>
+  sql`tokens @> string_to_array(${tokens}, ' ')::integer[]`;
+
 /**
- * GIN finds every match before any can be sorted, which is quick for a rare term and slow for a common one. A common
- * one fills its page from the newest rows, so those are tried first.
+ * GIN reads every holder of the tokens before any can be sorted, which is quick for a rare term and slow for a common
+ * one. So once they prove to be many, the newest rows are tried, from which a common term fills its page.
  */
 export const postgresIndex: SearchIndex = {
   put: (writer, row) => putTokens(writer, { seq: row.seq, tokens: waybillTokens(row) }),
 
-  async find({ sql: db }, search) {
-    const { branchId, tokens, before, limit } = search;
-    const pageOf = (rows: WaybillSelect): WaybillSelect =>
-      rows.where(matching('postgres', search)).orderBy('seq', 'desc').limit(limit);
-    const newest = db
-      .selectFrom('waybills')
-      .selectAll()
-      .where('branchId', '=', branchId)
-      .where('seq', '<', before)
-      .orderBy('seq', 'desc')
-      .limit(limit * ROWS_READ_PER_MATCH);
-    const recent = await pageOf(db.selectFrom(newest.as('waybills')).select(['seq', 'document'])).execute();
-    if (recent.length === limit) return recent;
-
-    const holdsAll = tokens.map((all) => sql`tokens @> ${all}::integer[]`);
+  select(search, condition) {
+    const { branchId, tokens, otherTokens, before } = search;
+    const limit = limitOf(search);
+    const matchesAmong = (seqs: Expression<unknown>): Expression<unknown> => sql`
+      select seq from waybills where seq = any(${seqs}) and branch_id = ${branchId} and ${condition}
+      order by seq desc limit ${limit}`;
+    const newest = newestOfBranch(
+      'postgres',
+      { branchId, before, limit: sql`${limit} * ${ROWS_READ_PER_MATCH}` },
+      sql`null`,
+    );
     // `seq + 0` keeps the planner from walking the primary key instead of the GIN index.
-    const found = sql`array(select seq from waybill_search where (${sql.join(holdsAll, sql` or `)}) and seq + 0 < ${before})`;
-    return pageOf(
-      db
-        .selectFrom('waybills')
-        .select(['seq', 'document'])
-        .where('seq', '=', sql<number>`any(${found})`),
-    ).execute();
+    return sql`(
+      with holders as materialized (
+        select seq from waybill_search where (${holds(tokens)} or ${holds(otherTokens)}) and seq + 0 < ${before}
+      ), recent as materialized (${matchesAmong(sql`array${newest}`)})
+      ${matchesAmong(sql`case
+        when exists (select from holders offset ${MANY_HOLDERS}) and (select count(*) from recent) = ${limit}
+        then array(select seq from recent) else array(select seq from holders)
+      end`)}
+    )`;
   },
 };
