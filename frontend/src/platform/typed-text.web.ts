@@ -1,3 +1,5 @@
+import { afterPaint } from './after-paint';
+
 /** The inputs whose text the app has not heard of yet, each with the call that tells it. */
 const untold = new Map<unknown, () => void>();
 
@@ -13,8 +15,7 @@ for (const type of ['pointerdown', 'click', 'focusout', 'visibilitychange'])
 addEventListener('keydown', ({ key }) => key?.length === 1 || tellTypedText(), true);
 
 export function tellAfterPaint(input: unknown, tell: () => void): void {
-  // A frame's callback runs just before its paint, and a timer set there just after.
-  if (untold.size === 0) requestAnimationFrame(() => setTimeout(tellTypedText));
+  if (untold.size === 0) afterPaint(tellTypedText);
   untold.set(input, tell);
 }
 
