@@ -176,6 +176,7 @@ test('the system’s back asks before unsaved edits are left', async () => {
 test('text still in its field is offered again after the app is killed', async () => {
   const app = await openBlank();
   await type({ 'editor-consignee-name': 'Li Wei' });
+  await advance(200);
   const disk = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   app.unmount();
   await advance(1_000);
