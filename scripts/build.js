@@ -14,6 +14,7 @@ const APP = [
   'src',
   'app.json',
   'index.ts',
+  'index.web.ts',
   'babel.config.js',
   'metro.config.js',
 ];
