@@ -12,6 +12,7 @@ import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
 import { washes } from '@/src/components/wash';
 import { useAppSelector } from '@/src/hooks/workspace';
+import { keepsFocus } from '@/src/platform/keeps-focus';
 import { countOps, selectPendingOps } from '@/src/store/select-queue';
 import { radius, space } from '@/src/theme';
 
@@ -25,6 +26,7 @@ export function BranchOption({ branch, place, current, onChoose }: Props): React
   return (
     <View style={styles.place}>
       <Tap
+        {...keepsFocus}
         aria-current={current}
         onPress={() => onChoose(branch.id)}
         testID={branchIds.option(branch.code)}

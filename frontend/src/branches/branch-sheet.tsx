@@ -15,12 +15,16 @@ const openedIn = createSlot<string | null>(null);
 export const openBranchPicker = (currentId: string): void => openedIn.set(currentId);
 const close = (): void => openedIn.set(null);
 
+export function useIsPickingBranch(): boolean {
+  const current = useCurrentBranch();
+  return useSlot(openedIn) === current?.id;
+}
+
 /** The picker, over whatever screen asked for it. */
 export function BranchSheet(): ReactElement {
   const switchBranch = useSwitchBranch();
   useEffect(() => close, []);
-  const current = useCurrentBranch();
-  const open = useSlot(openedIn) === current?.id;
+  const open = useIsPickingBranch();
   return (
     <Shown when={open}>
       <Sheet

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/src/platform/box';
 import { radius, tones, type Tone } from '@/src/theme';
 
 import { Icon, type IconName } from './icon';
@@ -13,7 +14,7 @@ type Props = { icon?: IconName; text?: string; tone?: Tone; size?: number };
 export function Badge({ icon, text, tone = 'green', size = 34 }: Props): ReactElement {
   const { ink } = tones[tone];
   return (
-    <View aria-hidden style={[styles.circle, washes[tone], { width: size, height: size }]}>
+    <Box aria-hidden style={[styles.circle, washes[tone], { width: size, height: size }]}>
       {icon ? (
         <Icon name={icon} size={Math.round(size / 2)} color={ink} />
       ) : (
@@ -21,7 +22,7 @@ export function Badge({ icon, text, tone = 'green', size = 34 }: Props): ReactEl
           {text}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Box } from '@/src/platform/box';
 import { colors, radius, size, space, tones, type Tone } from '@/src/theme';
 
 import { Icon, type IconName } from './icon';
@@ -47,7 +48,7 @@ type Looks = Partial<Record<'groupStyle' | 'optionStyle' | 'faceStyle', StylePro
 
 function Radios<Value>({ label, options, value, onChange, readOnly, ...looks }: Props<Value> & Looks): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={looks.groupStyle}>
+    <Box role="radiogroup" aria-label={label} style={looks.groupStyle}>
       {options.map(({ tone = 'green', ...option }) => {
         const chosen = option.value === value;
         const ink = chosen ? tones[tone].ink : 'secondary';
@@ -62,16 +63,16 @@ function Radios<Value>({ label, options, value, onChange, readOnly, ...looks }: 
             testID={option.testID}
             style={[styles.option, looks.optionStyle, readOnly && !chosen && styles.dimmed]}
           >
-            <View style={[styles.face, looks.faceStyle, chosen && washes[tone]]}>
+            <Box style={[styles.face, looks.faceStyle, chosen && washes[tone]]}>
               {option.icon && <Icon name={option.icon} size={15} color={ink} />}
               <Text variant="strong" color={ink}>
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Tap>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

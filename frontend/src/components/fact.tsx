@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/src/platform/box';
 import { space, type ColorName } from '@/src/theme';
 
 import { Text } from './text';
@@ -16,14 +17,14 @@ type Props = {
 /** A label at the left and its value at the right; a dash when there is none. */
 export function Fact({ label, value, color = 'text', testID }: Props): ReactElement {
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <Text color="secondary" style={styles.label}>
         {label}
       </Text>
       <Text variant="rowTitle" color={value ? color : 'faint'} testID={testID} style={styles.value}>
         {value || '—'}
       </Text>
-    </View>
+    </Box>
   );
 }
 

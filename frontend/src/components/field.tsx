@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Box } from '@/src/platform/box';
 import { colors, radius, size } from '@/src/theme';
 
 import { Text } from './text';
@@ -26,7 +27,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
-    <View style={[styles.field, style]}>
+    <Box style={[styles.field, style]}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
       {children}
       {error ? (
@@ -36,7 +37,7 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -26,6 +26,6 @@ export function Haze(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  clip: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  clip: { position: 'absolute', inset: 0, zIndex: -1, overflow: 'hidden', pointerEvents: 'none' },
   ring: { position: 'absolute', borderRadius: 999 },
 });

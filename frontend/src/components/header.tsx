@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/src/platform/box';
 import { space } from '@/src/theme';
 
 import { IconButton } from './icon-button';
@@ -18,9 +19,9 @@ type Props = {
 
 export function Header({ title, subtitle, onBack, backTestID, children }: Props): ReactElement {
   return (
-    <View style={styles.header}>
+    <Box style={styles.header}>
       {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} testID={backTestID} />}
-      <View style={styles.titles}>
+      <Box style={styles.titles}>
         <Text variant={onBack ? 'innerTitle' : 'title'} heading={1} numberOfLines={1}>
           {title}
         </Text>
@@ -29,9 +30,9 @@ export function Header({ title, subtitle, onBack, backTestID, children }: Props)
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

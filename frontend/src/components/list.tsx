@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { Platform } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { ListCell } from '@/src/platform/list-cell';
 
@@ -23,6 +23,9 @@ export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<ListRef<Ite
   return (
     <FlashList
       CellRendererComponent={ListCell}
+      // The list animates its scroller, and its default one is animated already.
+      renderScrollComponent={ScrollView}
+      scrollEventThrottle={1}
       overrideProps={FIRST_DRAW}
       drawDistance={DRAWN_AHEAD}
       maintainVisibleContentPosition={NOT_HELD}

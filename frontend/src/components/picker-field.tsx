@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
+import { Box } from '@/src/platform/box';
 import { space } from '@/src/theme';
 
 import { Field, fieldBox, type FieldProps } from './field';
@@ -14,7 +15,7 @@ type Props = FieldProps & {
   icon?: IconName;
   readOnly?: boolean;
   onPress(): void;
-  ref?: Ref<View>;
+  ref?: Ref<Box>;
 };
 
 /** Looks like a text field, and opens a list to choose from. */

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
+import { Box } from '@/src/platform/box';
 import { space } from '@/src/theme';
 
 /** Lays its children side by side. Give `fill` to those that share the width equally. */
 export function Row({ wrap, style, ...rest }: ViewProps & { wrap?: boolean }): ReactElement {
-  return <View {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
+  return <Box {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
 const styles = StyleSheet.create({

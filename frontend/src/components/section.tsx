@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
+import { Box } from '@/src/platform/box';
 import { restsOffScreen } from '@/src/platform/off-screen';
 import { space } from '@/src/theme';
 
@@ -20,16 +21,16 @@ type Props = ViewProps & {
 
 export function Section({ title, number, aside, bare, children, style, ...rest }: Props): ReactElement {
   return (
-    <View {...rest} style={[styles.section, restsOffScreen, style]}>
-      <View style={styles.head}>
+    <Box {...rest} style={[styles.section, restsOffScreen, style]}>
+      <Box style={styles.head}>
         {number !== undefined && <Badge text={String(number)} size={24} />}
         <Text variant="section" heading={2} style={styles.title}>
           {title}
         </Text>
         {aside}
-      </View>
+      </Box>
       {bare ? children : <Card>{children}</Card>}
-    </View>
+    </Box>
   );
 }
 

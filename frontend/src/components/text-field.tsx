@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type StyleProp, type TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
+import { Box } from '@/src/platform/box';
 import { Input } from '@/src/platform/input';
 import { colors, size, space, type } from '@/src/theme';
 
@@ -22,7 +23,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} hideLabel={hideLabel} error={error} hint={hint} testID={input.testID} style={style}>
-      <View style={[fieldBox({ focused, invalid: !!error, readOnly: input.readOnly }), boxStyle]}>
+      <Box style={[fieldBox({ focused, invalid: !!error, readOnly: input.readOnly }), boxStyle]}>
         {leading}
         <Input
           aria-label={label}
@@ -46,7 +47,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           style={[styles.input, input.multiline && styles.multiline, input.readOnly && styles.readOnly, inputStyle]}
         />
         {accessory}
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Box } from '@/src/platform/box';
 import { radius, tones, type Tone } from '@/src/theme';
 
 import { Tap } from './tap';
@@ -43,7 +44,7 @@ export function Tile({ caption, value, note, tone = 'neutral', compact, onPress,
       {content}
     </Tap>
   ) : (
-    <View style={look}>{content}</View>
+    <Box style={look}>{content}</Box>
   );
 }
 

@@ -1,8 +1,7 @@
-import type { CSSProperties, ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
 
-/** In a browser `StyleSheet` is also the function that turns styles into class names and what is left inline. */
-const resolve = StyleSheet as unknown as (styles: unknown[]) => [className: string, inline: CSSProperties | null];
+import { createCss, styled } from './class-names.web';
 
 /**
  * Most texts are only styled words. These become one element, without the gesture, layout and locale hooks that
@@ -14,9 +13,8 @@ export function BaseText(props: TextProps): ReactElement {
     return <Text {...props} />;
 
   const clamp = lines === 1 ? styles.oneLine : lines && [styles.someLines, { WebkitLineClamp: lines }];
-  const [className, inline] = resolve([styles.words$raw, clamp, style]);
   return (
-    <div dir="auto" className={className} style={inline ?? undefined} data-testid={testID} aria-hidden={hidden}>
+    <div dir="auto" {...styled(styles.words$raw, clamp, style)} data-testid={testID} aria-hidden={hidden}>
       {children}
     </div>
   );
@@ -24,19 +22,15 @@ export function BaseText(props: TextProps): ReactElement {
 
 const PHONE_ONLY = ['allowFontScaling', 'maxFontSizeMultiplier'];
 
-// The suffix `$raw` makes a style the base that all others override.
-const looks = {
+const styles = createCss({
   words$raw: {
     border: '0 solid black',
     boxSizing: 'border-box',
     display: 'inline',
-    position: 'relative',
     textAlign: 'start',
     whiteSpace: 'pre-wrap',
     wordWrap: 'break-word',
   },
   oneLine: { maxWidth: '100%', overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap', wordWrap: 'normal' },
   someLines: { display: '-webkit-box', maxWidth: '100%', overflow: 'clip', WebkitBoxOrient: 'vertical' },
-} satisfies Record<string, CSSProperties>;
-
-const styles = StyleSheet.create(looks as Record<keyof typeof looks, object> as Record<keyof typeof looks, TextStyle>);
+});

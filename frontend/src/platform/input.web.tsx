@@ -10,7 +10,7 @@ import {
 import { StyleSheet, TextInput, type TextStyle } from 'react-native';
 
 import type { InputProps } from './input';
-import { hasUntoldText, tellAfterPaint } from './typed-text.web';
+import { hasUntoldText, setTeller } from './typed-text.web';
 
 /**
  * A phone shows a typed letter before the app hears of it, and this gives a browser the same order: the input holds
@@ -21,6 +21,13 @@ export function Input({ value = '', onChangeText, ref, style, ...props }: InputP
   const [firstValue] = useState(value);
   const [timesTold, countTold] = useReducer((times: number) => times + 1, 0);
   useImperativeHandle(ref, () => node.current!, []);
+  useLayoutEffect(() => {
+    const input = node.current!;
+    setTeller(input, () => {
+      onChangeText?.(input.value);
+      countTold();
+    });
+  }, [onChangeText]);
   useLayoutEffect(() => {
     const input = node.current!;
     if (input.value !== value && !hasUntoldText(input)) input.value = value;
@@ -36,12 +43,6 @@ export function Input({ value = '', onChangeText, ref, style, ...props }: InputP
         defaultValue={firstValue}
         // A hidden placeholder would be styled afresh at each key.
         placeholder={value ? undefined : props.placeholder}
-        onChangeText={(text) =>
-          tellAfterPaint(node.current, () => {
-            onChangeText?.(text);
-            countTold();
-          })
-        }
         style={[styles.input, style]}
       />
     </Frame>

@@ -1,6 +1,6 @@
 import { normalizeNumber } from '@waybills/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { toast } from '@/src/components/toast';
 import { useWorkspace } from '@/src/hooks/workspace';
@@ -44,5 +44,8 @@ export function useFindByCode(branchId: string, desk: Desk): FindByCode {
     if (link.q || link.find) follow(link.q, link.find);
   }, [link.q, link.find]);
 
-  return find;
+  // The search field holds this, and should not be redrawn for each new branch or filter.
+  const latest = useRef(find);
+  useEffect(() => void (latest.current = find));
+  return (code, alternatives) => latest.current(code, alternatives);
 }

@@ -1,14 +1,32 @@
+import { useEffect, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useAfterPaint } from '@/src/hooks/use-after-paint';
+import { useIsPickingBranch } from '@/src/branches/branch-sheet';
+import type { ListRef } from '@/src/components/list';
+import { afterPaint } from '@/src/platform/after-paint';
 
 /** The list's header with the tab bar, and one row, at their smallest. */
 const BARS_HEIGHT = 250;
 const ROW_HEIGHT = 102;
 
-/** A branch's first frame gets only the rows that can be seen. The rest follow as soon as it is painted. */
-export function useFirstScreenful<Row>(branchId: string, rows: readonly Row[]): readonly Row[] {
+/**
+ * A branch's first frame gets only the rows that can be seen, and the rest follow once it is painted. They go again
+ * under the branch picker, so that a switch need not take them apart, unless that would lose the reader's place.
+ */
+export function useFirstScreenful<Row>(
+  branchId: string,
+  rows: readonly Row[],
+  scroller: RefObject<ListRef<Row> | null>,
+): readonly Row[] {
   const screenful = Math.ceil((useWindowDimensions().height - BARS_HEIGHT) / ROW_HEIGHT);
-  const painted = useAfterPaint(rows.length > 0 ? branchId : null, null) === branchId;
-  return painted || rows.length <= screenful ? rows : rows.slice(0, screenful);
+  const picking = useIsPickingBranch();
+  const hasRows = rows.length > 0;
+  const [wholeIn, setWholeIn] = useState<string | null>(null);
+
+  useEffect(() => {
+    const isShed = !hasRows || (picking && !scroller.current?.getAbsoluteLastScrollOffset());
+    return afterPaint(() => setWholeIn(isShed ? null : branchId));
+  }, [branchId, hasRows, picking, scroller]);
+
+  return wholeIn === branchId || rows.length <= screenful ? rows : rows.slice(0, screenful);
 }

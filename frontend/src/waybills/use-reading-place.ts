@@ -24,7 +24,10 @@ export function useReadingPlace(
     newestId.current = rows[0]?.waybill.id;
   }, [rows]);
 
-  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [branchId, filter]);
+  useEffect(() => {
+    const list = scroller.current;
+    if (list?.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset: 0, animated: false });
+  }, [branchId, filter]);
 
   return scroller;
 }

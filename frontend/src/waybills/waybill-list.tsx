@@ -26,8 +26,8 @@ export function WaybillList({ branchId, desk }: { branchId: string; desk: Desk }
   const offline = useIsOffline();
   const { filter, paneId, open, start } = desk;
   const list = useWaybillRows(branchId, filter);
-  const rows = useFirstScreenful(branchId, list.rows);
   const scroller = useReadingPlace(branchId, filter, list.rows);
+  const rows = useFirstScreenful(branchId, list.rows, scroller);
   const [pulled, setPulled] = useState(false);
 
   function refresh(): Promise<void> {

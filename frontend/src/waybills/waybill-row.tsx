@@ -1,6 +1,6 @@
 import { formatDate, formatMoney } from '@waybills/domain';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { waybillIds } from '@/constants/test-ids/waybills';
 import { Badge } from '@/src/components/badge';
@@ -11,6 +11,7 @@ import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
 import { washes } from '@/src/components/wash';
 import { useAppSelector } from '@/src/hooks/workspace';
+import { Box } from '@/src/platform/box';
 import { selectCitiesById } from '@/src/store/select-directory';
 import type { WaybillView } from '@/src/store/waybill-view';
 import { radius, size, space, tones, type Tone } from '@/src/theme';
@@ -46,8 +47,8 @@ export const WaybillRow = memo(function WaybillRow({ view, selected, onOpen, onR
         style={[styles.row, washes[selected ? 'green' : 'neutral']]}
       >
         <Badge icon={mark.icon} tone={mark.tone} size={32} />
-        <View style={fill}>
-          <View style={styles.top}>
+        <Box style={fill}>
+          <Box style={styles.top}>
             <Text variant="rowTitle" color={number ? 'text' : 'secondary'} numberOfLines={2} style={fill}>
               {number ?? 'No number yet'}
             </Text>
@@ -58,11 +59,11 @@ export const WaybillRow = memo(function WaybillRow({ view, selected, onOpen, onR
             >
               {formatMoney(totalCents)}
             </Text>
-          </View>
+          </Box>
           <Text color="secondary" numberOfLines={1} style={styles.route}>
             {consigneeName ? `${route} · ${consigneeName}` : route}
           </Text>
-          <View style={[styles.bottom, repeatable && styles.besideRepeat]}>
+          <Box style={[styles.bottom, repeatable && styles.besideRepeat]}>
             <StatusPill status={status} />
             <Text variant="caption" color="faint">
               {date ? formatDate(date) : 'No date'}
@@ -72,8 +73,8 @@ export const WaybillRow = memo(function WaybillRow({ view, selected, onOpen, onR
                 {mark.words}
               </Text>
             )}
-          </View>
-        </View>
+          </Box>
+        </Box>
       </Tap>
       {repeatable && (
         <Tap

@@ -53,6 +53,7 @@ export function FormField({ path, keys, error, errorApart, ...props }: FormField
       placeholder={readOnly ? '—' : props.placeholder}
       onChangeText={(text) => {
         field.onChange(text);
+        keys?.marked.set(-1);
         props.onChangeText?.(text);
       }}
       onBlur={(event) => {
