@@ -49,9 +49,15 @@ test('a line is entered by keyboard alone, from suggested labels and counterpart
   await expect(offered('label')).toHaveText(['Night run', 'Rebate', 'Pickup', 'Delivery', 'Insurance', 'Packing']);
   await page.keyboard.type('ins');
   await page.keyboard.press('ArrowDown');
+  await page.keyboard.type('u');
+  await page.keyboard.press('Enter');
+  await expect(id('ledger-label-0'), 'typing on gives up the marked suggestion').toHaveValue('insu');
+  await page.keyboard.press('Shift+Tab');
+  await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Enter');
   await expect(offered('counterparty')).toHaveText(['Sample Tools Ltd', 'Sample Hardware', '样例车队']);
   await page.keyboard.type('车队');
+  await expect(offered('counterparty')).toHaveCount(1);
   await offered('counterparty').click();
 
   expect((await counter.save('editor-submit')).stored.ledgerLines).toMatchObject([

@@ -126,6 +126,7 @@ test('Auto counts on, and a Submit that fails for another reason uses up no numb
   await fillWaybill(page, { 'editor-number': '' });
   await page.getByTestId('editor-submit').click();
   await expect(page.getByTestId('toast')).toContainText(/Submitted NB01\d{6}-0002/);
+  await expect(page).toHaveURL('/');
 
   await page.reload();
   await page.getByTestId('waybill-add').click();

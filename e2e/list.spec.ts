@@ -97,6 +97,25 @@ test.describe('with more waybills than a device keeps', () => {
     await expect(rows(page).nth(8)).toBeAttached();
   });
 
+  test('rows keep coming while the list moves, and the branch picker leaves the reader’s place', async ({ page }) => {
+    await signIn(page, 'clerk', 'SH01');
+    await expect(rows(page).nth(8)).toBeAttached();
+    const reading = await scroller(page).evaluate(async (list) => {
+      for (let frame = 0; frame < 120; frame++) {
+        list.scrollTop += 20;
+        await new Promise(requestAnimationFrame);
+      }
+      const inView = (row) => Math.abs(row.getBoundingClientRect().top - 400) < 80;
+      return [...list.querySelectorAll('[data-testid^="waybill-row-"]')].find(inView)?.dataset.testid;
+    });
+    expect(reading).toBeDefined();
+
+    await page.getByTestId('branch-switch').click();
+    await page.getByTestId('branch-option-SH01').click();
+    await expect(page.getByTestId('branch-picker')).toBeHidden();
+    await expect(page.getByTestId(reading)).toBeInViewport();
+  });
+
   test('paging reaches the oldest waybill, and a refresh keeps the reader’s place', async ({ page, apiAs }) => {
     const api = await apiAs('clerk');
     const [oldest] = await oldestFirst(api);

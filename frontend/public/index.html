@@ -29,6 +29,12 @@
         scrollbar-width: thin;
         scrollbar-color: #0b3a31 transparent;
       }
+      button:enabled {
+        cursor: pointer;
+      }
+      button:enabled:active {
+        opacity: 0.7;
+      }
       :focus-visible {
         outline: 2px solid #fff;
         outline-offset: -2px;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/src/components/icon';
-import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
 import { washes } from '@/src/components/wash';
 import { useCurrentBranch } from '@/src/hooks/workspace';
+import { Tap } from '@/src/platform/tap';
 import { radius, size, space } from '@/src/theme';
 
 import { openBranchPicker } from './branch-sheet';

@@ -8,11 +8,11 @@ import { Badge } from '@/src/components/badge';
 import { Icon } from '@/src/components/icon';
 import { Pill } from '@/src/components/pill';
 import { fill, Row } from '@/src/components/row';
-import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
 import { washes } from '@/src/components/wash';
 import { useAppSelector } from '@/src/hooks/workspace';
 import { keepsFocus } from '@/src/platform/keeps-focus';
+import { Tap } from '@/src/platform/tap';
 import { countOps, selectPendingOps } from '@/src/store/select-queue';
 import { radius, space } from '@/src/theme';
 

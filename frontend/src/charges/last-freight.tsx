@@ -15,12 +15,12 @@ import { StyleSheet, View } from 'react-native';
 import { chargeIds } from '@/constants/test-ids/charges';
 import { Icon } from '@/src/components/icon';
 import { fill } from '@/src/components/row';
-import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
 import { washes } from '@/src/components/wash';
 import { useEditor } from '@/src/editor/form/editor-context';
 import { useWaybillForm } from '@/src/editor/form/use-field';
 import { useLastShipment } from '@/src/hooks/use-last-shipment';
+import { Tap } from '@/src/platform/tap';
 import { radius, size, space } from '@/src/theme';
 
 /** Offers the freight last charged to this consignor on this route. It fills nothing until it is tapped. */

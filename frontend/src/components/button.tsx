@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { Tap, type TapProps } from '@/src/platform/tap';
 import { colors, glow, radius, size, space, tones, type ColorName, type Tone } from '@/src/theme';
 
 import { Icon, type IconName } from './icon';
-import { Tap, type TapProps } from './tap';
 import { Text } from './text';
 import { washes } from './wash';
 

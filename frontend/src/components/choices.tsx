@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Box } from '@/src/platform/box';
+import { Tap } from '@/src/platform/tap';
 import { colors, radius, size, space, tones, type Tone } from '@/src/theme';
 
 import { Icon, type IconName } from './icon';
-import { Tap } from './tap';
 import { Text } from './text';
 import { washes } from './wash';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Tap } from '@/src/platform/tap';
 import { colors, glow, radius, space } from '@/src/theme';
 
 import { Icon } from './icon';
-import { Tap } from './tap';
 
 /** The room that a list leaves at its end, so that its last row can scroll clear of the button. */
 export const FLOATING_CLEARANCE = 96;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Tap, type TapProps } from '@/src/platform/tap';
 import { radius, size, tones, type Tone } from '@/src/theme';
 
 import { Icon, type IconName } from './icon';
-import { Tap, type TapProps } from './tap';
 import { washes } from './wash';
 
 type Props = Omit<TapProps, 'children'> & {

@@ -2,11 +2,11 @@ import type { Side } from '@waybills/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Tap } from '@/src/platform/tap';
 import { radius, space } from '@/src/theme';
 
 import { Icon } from './icon';
 import { fill, Row } from './row';
-import { Tap } from './tap';
 import { Text } from './text';
 import { washes } from './wash';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Box } from '@/src/platform/box';
+import { Tap } from '@/src/platform/tap';
 import { radius, tones, type Tone } from '@/src/theme';
 
-import { Tap } from './tap';
 import { Text } from './text';
 import { washes } from './wash';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Tap } from '@/src/platform/tap';
 import { colors, radius, size, space } from '@/src/theme';
 
 import { Icon } from './icon';
-import { Tap } from './tap';
 import { Text } from './text';
 
 type Props = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createCss, styled } from './class-names.web';
+import { createCss, FLEXBOX, styled } from './class-names.web';
 
 /**
  * A view that only lays out and paints becomes one element, without react-native-web's hooks. It is not positioned, so
@@ -17,14 +17,4 @@ export function Box(props: ViewProps): ReactElement {
   );
 }
 
-const styles = createCss({
-  box$raw: {
-    border: '0 solid black',
-    boxSizing: 'border-box',
-    display: 'flex',
-    flexDirection: 'column',
-    flexShrink: 0,
-    minHeight: 0,
-    minWidth: 0,
-  },
-});
+const styles = createCss({ box$raw: FLEXBOX });

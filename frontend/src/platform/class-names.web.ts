@@ -14,3 +14,14 @@ export function styled(...styles: unknown[]): { className: string; style?: CSSPr
 export const createCss = StyleSheet.create as <Name extends string>(
   looks: Record<Name, CSSProperties>,
 ) => Record<Name, object>;
+
+/** What every view is in React Native. */
+export const FLEXBOX: CSSProperties = {
+  border: '0 solid black',
+  boxSizing: 'border-box',
+  display: 'flex',
+  flexDirection: 'column',
+  flexShrink: 0,
+  minHeight: 0,
+  minWidth: 0,
+};

@@ -6,8 +6,8 @@ import { Badge } from '@/src/components/badge';
 import { Card } from '@/src/components/card';
 import { Icon } from '@/src/components/icon';
 import { fill, Row } from '@/src/components/row';
-import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
+import { Tap } from '@/src/platform/tap';
 import { size, space } from '@/src/theme';
 
 const CHECKS = [

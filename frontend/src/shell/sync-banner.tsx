@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { shellIds } from '@/constants/test-ids/shell';
 import { Icon } from '@/src/components/icon';
 import { fill } from '@/src/components/row';
-import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
 import { washes } from '@/src/components/wash';
 import { useAppSelector, useIsOffline } from '@/src/hooks/workspace';
+import { Tap } from '@/src/platform/tap';
 import { selectQueueCount } from '@/src/store/select-queue';
 import { radius, size, space } from '@/src/theme';
 

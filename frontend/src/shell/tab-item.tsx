@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { shellIds } from '@/constants/test-ids/shell';
 import { Icon } from '@/src/components/icon';
-import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
+import { Tap } from '@/src/platform/tap';
 import { radius, size, space, tones } from '@/src/theme';
 
 import type { Tab } from './tabs';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { summaryIds } from '@/constants/test-ids/summary';
 import { Icon } from '@/src/components/icon';
 import { fill } from '@/src/components/row';
-import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
+import { Tap } from '@/src/platform/tap';
 import { colors, radius, size, space, type ColorName } from '@/src/theme';
 
 import type { Figure, OpenFigure } from './figure';

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { waybillIds } from '@/constants/test-ids/waybills';
 import { Icon } from '@/src/components/icon';
-import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
 import { useAge } from '@/src/hooks/use-age';
 import { useAppSelector } from '@/src/hooks/workspace';
+import { Tap } from '@/src/platform/tap';
 import { selectWaybillShelf } from '@/src/store/select-waybills';
 import { radius, size } from '@/src/theme';
 

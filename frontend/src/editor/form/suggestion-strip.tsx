@@ -2,10 +2,10 @@ import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useSlot } from '@/src/components/slot';
-import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
 import { washes } from '@/src/components/wash';
 import { keepsFocus } from '@/src/platform/keeps-focus';
+import { Tap } from '@/src/platform/tap';
 import { colors, radius, size, space } from '@/src/theme';
 
 import type { Suggestion, SuggestionKeys } from './suggestion-keys';

@@ -9,9 +9,9 @@ import { fill } from '@/src/components/row';
 import { SearchBar } from '@/src/components/search-bar';
 import { Sheet } from '@/src/components/sheet';
 import { EmptyState } from '@/src/components/states';
-import { Tap } from '@/src/components/tap';
 import { Text } from '@/src/components/text';
 import { KeyboardAvoidingView } from '@/src/platform/keyboard';
+import { Tap } from '@/src/platform/tap';
 import { useFocusReturn } from '@/src/platform/use-focus-return';
 import { colors, space } from '@/src/theme';
 
