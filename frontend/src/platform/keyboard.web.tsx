@@ -16,8 +16,13 @@ export function KeyboardAwareScrollView({ style, contentContainerStyle, ...props
   );
 }
 
-// As a flexbox the scroller would lay out its whole page again whenever one figure changed.
-const scroller: CSSProperties = { display: 'block', transform: 'none' };
+const scroller: CSSProperties = {
+  // As a flexbox the scroller would lay out its whole page again whenever one figure changed.
+  display: 'block',
+  transform: 'none',
+  // A field that takes the focus at the very edge would be left half hidden.
+  scrollPaddingBlock: 56,
+};
 
 const styles = StyleSheet.create({
   scroller: scroller as ViewStyle,

@@ -38,10 +38,10 @@ function onInput(event: Event): void {
 
 addEventListener('input', onInput, true);
 addEventListener('textInput', keepFromReact, true);
-for (const type of ['keydown', 'keypress', 'keyup'] as const)
+for (const type of ['keypress', 'keyup'] as const)
   addEventListener(type, (event) => edits(event) && keepFromReact(event), true);
 
 // Whatever the user does next must find the text in place. More letters may wait, so a scanner's burst is told once.
 for (const type of ['pointerdown', 'click', 'focusout', 'visibilitychange'])
   addEventListener(type, tellTypedText, true);
-addEventListener('keydown', (event) => edits(event) || tellTypedText(), true);
+addEventListener('keydown', (event) => (edits(event) ? keepFromReact(event) : tellTypedText()), true);
