@@ -37,6 +37,8 @@ const styles = StyleSheet.create({
     boxShadow: '0 0 0 2000px rgba(0, 0, 0, 0.5)',
   },
   hint: {
+    // Or a browser would paint the frame's shadow over it.
+    position: 'relative',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.card,
