@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { Platform, ScrollView, type ScrollViewProps } from 'react-native';
 
 import { ListCell } from '@/src/platform/list-cell';
 
@@ -18,13 +18,15 @@ const NOT_HELD = { disabled: true };
 /** A browser cannot tell a drag from a list that jumps to its top, and would drop a search field's focus mid-word. */
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
+/** The list animates its scroller, and its default one is animated already. */
+const plainScroller = (props: ScrollViewProps): ReactElement => <ScrollView {...props} />;
+
 /** A recycling list whose rows can be tapped while the keyboard is open. */
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<ListRef<Item>> }): ReactElement {
   return (
     <FlashList
       CellRendererComponent={ListCell}
-      // The list animates its scroller, and its default one is animated already.
-      renderScrollComponent={ScrollView}
+      renderScrollComponent={plainScroller}
       scrollEventThrottle={1}
       overrideProps={FIRST_DRAW}
       drawDistance={DRAWN_AHEAD}
