@@ -21,7 +21,7 @@ export type City = z.infer<typeof citySchema>;
 export const userSchema = z.object({ id: z.string(), email: z.string(), name: z.string() });
 export type User = z.infer<typeof userSchema>;
 
-export const membershipSchema = z.object({
+const membershipSchema = z.object({
   userId: z.string(),
   orgId: z.string(),
   branchIds: z.array(z.string()),

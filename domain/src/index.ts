@@ -16,6 +16,7 @@ export * from './rights';
 export * from './search';
 export * from './settlement';
 export * from './shares';
+export * from './spreadsheet';
 export * from './text';
 export * from './waybill-form';
 export * from './waybill-number';
@@ -31,15 +32,7 @@ export { CONTENT_FIELDS, describeWrite, historyEntrySchema, sameCharges, sameCon
 export type * from './day-summary';
 export { DAY_FIGURES, daySummarySchema } from './day-summary';
 export type * from './directory';
-export {
-  branchSchema,
-  citySchema,
-  membershipSchema,
-  organizationSchema,
-  profileSchema,
-  ROLES,
-  userSchema,
-} from './directory';
+export { branchSchema, citySchema, organizationSchema, profileSchema, ROLES, userSchema } from './directory';
 export type * from './fields';
 export {
   centsField,

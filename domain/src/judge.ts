@@ -2,7 +2,7 @@ import { sameCharges } from './changes';
 import type { Role } from './directory';
 import { problemsOf } from './fields';
 import { partyInputSchema, type Party, type PartyInput } from './party';
-import { forbidden, invalid, notFound, versionConflict, type Refusal } from './refusal';
+import { forbidden, invalid, notFound, Refused, versionConflict, type Refusal } from './refusal';
 import {
   canEditCharges,
   canEditParties,
@@ -18,6 +18,12 @@ import { ruleProblems } from './waybill-rules';
 export type Verdict<Input> = { kind: 'allowed'; input: Input } | { kind: 'refused'; refusal: Refusal };
 
 const refuse = (refusal: Refusal): Verdict<never> => ({ kind: 'refused', refusal });
+
+/** The input that a judge allowed. A refusal is thrown. */
+export function allowed<Input>(verdict: Verdict<Input>): Input {
+  if (verdict.kind === 'refused') throw new Refused(verdict.refusal);
+  return verdict.input;
+}
 
 function readOnlyRefusal(stored: Waybill | null): Refusal | null {
   if (!stored || !isReadOnly(stored.status)) return null;

@@ -1,17 +1,17 @@
-import type { CHARGE_FIELDS, Charges } from './charges';
+import type { Charges } from './charges';
 import type { Parsed } from './decimal';
 import { problemsOf, type Problems } from './fields';
 import { parseMeasure, parsePackages, VOLUME, WEIGHT } from './measures';
 import { parseMoney } from './money';
 import { mapFields, MONEY_FIELDS, TEXT_FIELDS, type WaybillForm } from './waybill-form';
-import { waybillContentSchema, type SaveStatus, type WaybillContent } from './waybill-input';
+import { waybillContentSchema, type ChargeContent, type SaveStatus, type WaybillContent } from './waybill-input';
 import { ruleProblems } from './waybill-rules';
 
 export type FormReading = { ok: true; content: WaybillContent } | { ok: false; problems: Problems };
 
 const blankToNull = (text: string): string | null => text.trim() || null;
 
-type ChargeField = (typeof CHARGE_FIELDS)[number];
+type ChargeForm = Pick<WaybillForm, keyof Charges>;
 type Read = <Value>(path: string, parsed: Parsed<Value>, instead: Value) => Value;
 
 /** Notes each value that cannot be read among the problems, and lets zero or null stand in for it. */
@@ -23,7 +23,7 @@ function reader(problems: Problems): Read {
   };
 }
 
-function parseCharges(form: Pick<WaybillForm, ChargeField>, read: Read): Pick<WaybillContent, ChargeField> {
+function parseCharges(form: ChargeForm, read: Read): ChargeContent {
   // Split amounts stay in the form under other methods, so that switching back loses nothing.
   const unused = (field: string): boolean => field.startsWith('split') && form.settlementMethod !== 'split';
   return {
@@ -59,7 +59,7 @@ function parseValues(form: WaybillForm, problems: Problems): WaybillContent {
 }
 
 /** The charges as typed so far. Null while an amount cannot be read, since a sum without it would mislead. */
-export function typedCharges(form: Pick<WaybillForm, ChargeField>): Charges | null {
+export function typedCharges(form: ChargeForm): Charges | null {
   const unreadable: Problems = {};
   const charges = parseCharges(form, reader(unreadable));
   return Object.keys(unreadable).length === 0 ? charges : null;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { LEDGER_DIRECTIONS, SETTLEMENT_METHODS } from './charges';
+import { LEDGER_DIRECTIONS, SETTLEMENT_METHODS, type Charges } from './charges';
 import {
   centsField,
   dateField,
@@ -78,6 +78,7 @@ export const waybillContentSchema = z.object({
   remarks: optionalText(LIMITS.remarks),
 });
 export type WaybillContent = z.infer<typeof waybillContentSchema>;
+export type ChargeContent = Pick<WaybillContent, keyof Charges>;
 
 export const SAVE_STATUSES = ['draft', 'submitted'] as const;
 export type SaveStatus = (typeof SAVE_STATUSES)[number];

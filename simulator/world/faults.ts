@@ -1,5 +1,5 @@
 /** Each fault's chance, where it is on: for every request, every disk write, or every turn of the outside world. */
-export const REQUEST_FAULTS = {
+const REQUEST_FAULTS = {
   'dropped request': 0.05,
   'dropped reply': 0.1,
   duplicate: 0.08,
@@ -8,7 +8,7 @@ export const REQUEST_FAULTS = {
   '5xx after the write': 0.04,
 } as const;
 
-export const DISK_FAULTS = { 'failed disk write': 0.04 } as const;
+const DISK_FAULTS = { 'failed disk write': 0.04 } as const;
 
 export const MISHAPS = {
   'link down': 0.25,

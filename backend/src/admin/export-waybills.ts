@@ -1,8 +1,10 @@
 import {
+  BYTE_ORDER_MARK,
   formatMeasure,
   plainMoney,
   sumCargo,
   sumOf,
+  textCell,
   VOLUME,
   WEIGHT,
   type Branch,
@@ -19,32 +21,25 @@ import { listCities } from './cities';
 export type ExportRange = { orgId: string; branches: Branch[]; from: LocalDate; to: LocalDate };
 
 const PAGE_ROWS = 500;
-const BYTE_ORDER_MARK = '\ufeff';
 
-/**
- * Text that a spreadsheet would run as a formula, or would read as a number and so lose digits of. It gets a leading
- * apostrophe. No amount matches, as none is negative.
- */
-const NOT_KEPT_AS_TEXT = /^[=+\-@\t\r]|^(0\d+|\d{12,}|\d+e-?\d+)$/i;
-
-const csvOf = (rows: unknown[][]): string => `${Papa.unparse(rows, { escapeFormulae: NOT_KEPT_AS_TEXT })}\r\n`;
+const csvOf = (rows: unknown[][]): string => `${Papa.unparse(rows)}\r\n`;
 
 function columnsFor(nameOf: (id: string | null) => string | undefined): Record<string, (waybill: Waybill) => unknown> {
   return {
-    Number: (waybill) => waybill.number,
-    Branch: (waybill) => nameOf(waybill.branchId),
+    Number: (waybill) => textCell(waybill.number),
+    Branch: (waybill) => textCell(nameOf(waybill.branchId)),
     Date: (waybill) => waybill.date,
     Status: (waybill) => waybill.status,
-    'Customer order': (waybill) => waybill.customerRef,
-    Origin: (waybill) => nameOf(waybill.originCityId),
-    Destination: (waybill) => nameOf(waybill.destCityId),
-    Consignor: (waybill) => waybill.consignorName,
-    'Consignor phone': (waybill) => waybill.consignorPhone,
-    'Consignor address': (waybill) => waybill.consignorAddress,
-    Consignee: (waybill) => waybill.consigneeName,
-    'Consignee phone': (waybill) => waybill.consigneePhone,
-    'Consignee address': (waybill) => waybill.consigneeAddress,
-    Cargo: (waybill) => waybill.cargoLines.flatMap((line) => line.name ?? []).join(' / '),
+    'Customer order': (waybill) => textCell(waybill.customerRef),
+    Origin: (waybill) => textCell(nameOf(waybill.originCityId)),
+    Destination: (waybill) => textCell(nameOf(waybill.destCityId)),
+    Consignor: (waybill) => textCell(waybill.consignorName),
+    'Consignor phone': (waybill) => textCell(waybill.consignorPhone),
+    'Consignor address': (waybill) => textCell(waybill.consignorAddress),
+    Consignee: (waybill) => textCell(waybill.consigneeName),
+    'Consignee phone': (waybill) => textCell(waybill.consigneePhone),
+    'Consignee address': (waybill) => textCell(waybill.consigneeAddress),
+    Cargo: (waybill) => textCell(waybill.cargoLines.flatMap((line) => line.name ?? []).join(' / ')),
     Packages: (waybill) => sumCargo(waybill.cargoLines).packages,
     'Weight kg': (waybill) => formatMeasure(sumCargo(waybill.cargoLines).weightKg, WEIGHT),
     'Volume m3': (waybill) => formatMeasure(sumCargo(waybill.cargoLines).volumeM3, VOLUME),
@@ -57,10 +52,10 @@ function columnsFor(nameOf: (id: string | null) => string | undefined): Record<s
     'Split prepaid': (waybill) => plainMoney(waybill.splitPrepaidCents),
     'Split collect': (waybill) => plainMoney(waybill.splitCollectCents),
     'Cash on delivery': (waybill) => plainMoney(waybill.codCents),
-    Remarks: (waybill) => waybill.remarks,
+    Remarks: (waybill) => textCell(waybill.remarks),
     'Submitted on': (waybill) => waybill.submittedOn,
-    'Submitted by': (waybill) => nameOf(waybill.submittedBy),
-    'Void reason': (waybill) => waybill.voidReason,
+    'Submitted by': (waybill) => textCell(nameOf(waybill.submittedBy)),
+    'Void reason': (waybill) => textCell(waybill.voidReason),
     Id: (waybill) => waybill.id,
   };
 }
@@ -94,7 +89,6 @@ export async function* exportWaybills(reader: Reader, range: ExportRange): Async
   ]);
   const columns = columnsFor((id) => names.get(id));
 
-  // Without the mark, Excel reads UTF-8 as the computer's own code page.
   yield BYTE_ORDER_MARK + csvOf([Object.keys(columns)]);
   for (const branch of range.branches) {
     for await (const page of pagesOf(reader, branch.id, range)) {

@@ -25,7 +25,7 @@ const branchCodeField = codeField(/^[A-Z0-9]{1,8}$/, 'A branch code is 1 to 8 le
 const cityCodeField = codeField(/^[A-Z0-9-]{1,16}$/, 'A city code is 1 to 16 letters, digits or hyphens');
 
 export const nameField = requiredText(LIMITS.name, 'Enter a name');
-export const emailField = credentialsSchema.shape.email.refine(
+const emailField = credentialsSchema.shape.email.refine(
   (email) => /^[^\s@,;<>]+@[^\s@,;<>]+$/.test(email),
   'Use one e-mail address, like name@example.com',
 );

@@ -32,3 +32,8 @@ export function checkWithZod(api: FastifyInstance): void {
     text === '' ? done(null, undefined) : parseJson(request, text, done),
   );
 }
+
+/** One field of a body that is not judged yet, for the access check that comes first. */
+export function peek<Value>(body: unknown, name: string, field: z.ZodType<Value>): Value | undefined {
+  return field.safeParse((body as Record<string, unknown> | null | undefined)?.[name]).data;
+}

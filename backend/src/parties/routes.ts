@@ -5,8 +5,7 @@ import { pageSchema, partyInputSchema, partyQuerySchema, partySchema, uuidField 
 import type { Database } from '../db';
 import { byId, sendJson, type Api } from '../http/api';
 import { writeHeadersSchema } from '../http/idempotency';
-import { judgedLater } from '../http/validation';
-import { peek } from '../http/verdict';
+import { judgedLater, peek } from '../http/validation';
 import { listParties } from './queries';
 import { saveParty } from './save';
 

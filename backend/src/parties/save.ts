@@ -1,5 +1,6 @@
 import {
   afterPartySave,
+  allowed,
   idField,
   invalid,
   judgePartySave,
@@ -13,7 +14,7 @@ import { orgAccess } from '../auth/access';
 import type { Writer } from '../db';
 import { checkReferences } from '../directory/references';
 import { once } from '../http/idempotency';
-import { allowed, peek } from '../http/verdict';
+import { peek } from '../http/validation';
 import { findParty } from './queries';
 import { partyRowOf } from './rows';
 

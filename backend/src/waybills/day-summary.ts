@@ -1,5 +1,8 @@
 import {
+  DUE_FIELDS,
   duesOf,
+  isCounted,
+  mapFields,
   SETTLEMENT_METHODS,
   type DaySummary,
   type Dues,
@@ -53,13 +56,7 @@ const tallyOf = (groups: Group[]): Tally => ({ count: sum(groups, 'count'), tota
 
 function takingsOf(groups: Group[]): Tally & Dues {
   const dues = groups.map(duesOf);
-  return {
-    ...tallyOf(groups),
-    dueNowCents: sum(dues, 'dueNowCents'),
-    dueOnDeliveryCents: sum(dues, 'dueOnDeliveryCents'),
-    onAccountCents: sum(dues, 'onAccountCents'),
-    onReceiptCents: sum(dues, 'onReceiptCents'),
-  };
+  return { ...tallyOf(groups), ...mapFields(DUE_FIELDS, (due) => sum(dues, due)) };
 }
 
 /** The database sums the day by clerk, method and status; the few groups that it returns are combined here. */
@@ -68,7 +65,7 @@ export async function daySummary(db: Reader, day: Day): Promise<DaySummary> {
     selectGroups(db, day, { isLong: true }),
     selectLedger(db, day, { isLong: true }),
   ]);
-  const counted = groups.filter(({ status }) => status === 'submitted' || status === 'locked');
+  const counted = groups.filter(({ status }) => isCounted(status));
   const clerks = new Map(counted.map(({ submittedBy, name }) => [submittedBy!, name!]));
   const ledgerOf = (wanted: LedgerDirection): DaySummary['payables'] =>
     ledger.flatMap(({ direction, counterparty, ...sums }) =>

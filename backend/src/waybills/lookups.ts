@@ -1,12 +1,11 @@
-import { numberKey, type HistoryEntry, type LastShipmentQuery, type Page, type Waybill } from '@waybills/domain';
+import { numberKey, type LastShipmentQuery } from '@waybills/domain';
 import { sql } from 'kysely';
 
 import { branchIdsOf, orgIdsOf } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { oneOf, type Reader, type WaybillRow } from '../db';
-import { pageOf, positionText, readCursor, type Paging } from '../http/paging';
 import { storedPageOf, type StoredPage } from './pages';
-import { consignorKeyOf, IS_COUNTED, seqOf } from './rows';
+import { consignorKeyOf, IS_COUNTED } from './rows';
 import { consignorLookup, foundByIndex } from './search';
 
 const pageOfShipments = foundByIndex<Pick<WaybillRow, 'consignorKey' | 'originCityId' | 'destCityId'>>(
@@ -33,16 +32,4 @@ export async function lastShipment(db: Reader, query: LastShipmentQuery): Promis
   const route = originCityId && destCityId ? { originCityId, destCityId } : { originCityId: null, destCityId: null };
   const wanted = { consignorKey, ...route, ...consignorLookup(branchId, consignorKey) };
   return { ...(await pageOfShipments(db, wanted, { limit: 1 })), nextCursor: null };
-}
-
-export function historyOf(db: Reader, waybill: Waybill, paging: Paging): Promise<Page<HistoryEntry>> {
-  const later = db.sql
-    .selectFrom('history')
-    .select(['action', 'at', 'version', 'actorId', 'actorName', 'changes'])
-    .where('waybillSeq', '=', seqOf(waybill))
-    .where('at', '>', readCursor(paging.cursor, positionText) ?? '')
-    .orderBy('at');
-  const fetch = async (limit: number): Promise<HistoryEntry[]> =>
-    (await later.limit(limit).execute()).map((entry) => ({ ...entry, changes: JSON.parse(entry.changes) }));
-  return pageOf(paging, fetch, ({ at }) => at);
 }

@@ -6,7 +6,7 @@ import { byId, sendJson, type Api } from '../http/api';
 import { writeHeadersSchema } from '../http/idempotency';
 import { judgedLater } from '../http/validation';
 import { waybillAccess } from './access';
-import { historyOf } from './lookups';
+import { historyOf } from './history';
 import { ONE_WAYBILL } from './replies';
 import { countPrint, saveWaybill, voidWaybill, type WaybillRequest, type WaybillWrite } from './writes';
 

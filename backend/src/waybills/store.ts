@@ -1,4 +1,4 @@
-import { describeWrite, type HistoryEntry, type Waybill } from '@waybills/domain';
+import { describeWrite, type HistoryEntry, type User, type Waybill } from '@waybills/domain';
 
 import {
   prepared,
@@ -15,6 +15,8 @@ import { SEARCH_INDEX } from './search';
 
 /** Whom the history names for a change. The wider system has no user id. */
 export type Author = Pick<HistoryEntry, 'actorId' | 'actorName'>;
+
+export const authorOf = ({ id, name }: User): Author => ({ actorId: id, actorName: name });
 
 const FIXED = ['seq', 'id', 'orgId', 'branchId'] as const;
 const CHANGING = [

@@ -2,6 +2,7 @@ import {
   afterPrint,
   afterSave,
   afterVoid,
+  allowed,
   idField,
   invalid,
   judgeSave,
@@ -17,17 +18,15 @@ import { branchAccess } from '../auth/access';
 import type { Writer } from '../db';
 import { checkReferences } from '../directory/references';
 import { once } from '../http/idempotency';
-import { allowed, peek } from '../http/verdict';
+import { peek } from '../http/validation';
 import { waybillAccess } from './access';
 import { isNumberUsed } from './numbers';
-import { findWaybill, storeWaybill, type Author } from './store';
+import { authorOf, findWaybill, storeWaybill } from './store';
 
 export type WaybillRequest = FastifyRequest<{ Params: { id: string } }>;
 
 /** Each checks access, then replay, then the domain's rules, and returns the stored waybill as JSON. */
 export type WaybillWrite = (writer: Writer, request: WaybillRequest, now: number) => Promise<string>;
-
-const authorOf = ({ caller: { user } }: FastifyRequest): Author => ({ actorId: user.id, actorName: user.name });
 
 export const saveWaybill: WaybillWrite = async (writer, request, now) => {
   const {
@@ -45,7 +44,7 @@ export const saveWaybill: WaybillWrite = async (writer, request, now) => {
     const waybill = afterSave(stored, input, { id, orgId, userId, at: writer.at, today: localDate(now) });
     await checkReferences(writer, waybill);
     if (waybill.number && (await isNumberUsed(writer, orgId, waybill.number, id))) throw new Refused(NUMBER_USED);
-    return storeWaybill(writer, stored, waybill, authorOf(request));
+    return storeWaybill(writer, stored, waybill, authorOf(request.caller.user));
   });
 };
 
@@ -53,11 +52,13 @@ export const voidWaybill: WaybillWrite = async (writer, request) => {
   const { stored, role } = await waybillAccess(writer, request.caller, request.params.id);
   return once(writer, request, () => {
     const { reason } = allowed(judgeVoid(role, stored, request.body));
-    return storeWaybill(writer, stored, afterVoid(stored, reason, writer.at), authorOf(request));
+    return storeWaybill(writer, stored, afterVoid(stored, reason, writer.at), authorOf(request.caller.user));
   });
 };
 
 export const countPrint: WaybillWrite = async (writer, request) => {
   const { stored } = await waybillAccess(writer, request.caller, request.params.id);
-  return once(writer, request, () => storeWaybill(writer, stored, afterPrint(stored, writer.at), authorOf(request)));
+  return once(writer, request, () =>
+    storeWaybill(writer, stored, afterPrint(stored, writer.at), authorOf(request.caller.user)),
+  );
 };

@@ -1,10 +1,7 @@
 import fc from 'fast-check';
 
 import { LEDGER_DIRECTIONS, SETTLEMENT_METHODS, totalCents } from '../charges';
-import type { CHARGE_FIELDS } from '../charges';
-import type { WaybillContent } from '../waybill-input';
-
-type ChargeContent = Pick<WaybillContent, (typeof CHARGE_FIELDS)[number]>;
+import type { ChargeContent } from '../waybill-input';
 
 const amount = fc.integer({ min: 0, max: 5_000_000 });
 

@@ -7,7 +7,7 @@ import { radius, space, tones, type Tone } from '@/src/theme';
 import { Text } from './text';
 import { washes } from './wash';
 
-export const STATUS_TONES: Record<WaybillStatus, Tone> = {
+const STATUS_TONES: Record<WaybillStatus, Tone> = {
   draft: 'amber',
   submitted: 'blue',
   locked: 'green',

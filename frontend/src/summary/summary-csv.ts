@@ -1,26 +1,26 @@
-import { DUE_FIELDS, DUE_WORDS, METHOD_WORDS, plainMoney, type Branch, type DaySummary } from '@waybills/domain';
+import {
+  BYTE_ORDER_MARK,
+  DUE_FIELDS,
+  DUE_WORDS,
+  METHOD_WORDS,
+  plainMoney,
+  textCell,
+  type Branch,
+  type DaySummary,
+} from '@waybills/domain';
 import Papa from 'papaparse';
 
 import { NO_COUNTERPARTY } from './words';
 
-/** Without it a spreadsheet reads UTF-8 in the computer's own code page, and garbles Chinese names. */
-const BYTE_ORDER_MARK = '\ufeff';
-/** Papa Parse's own pattern misses a formula that runs over two lines. */
-const FORMULA = /^[=+\-@\t\r]/;
-/** A spreadsheet would drop the zeros of `007`, round a phone and turn `3-4` into a date. */
-const LOOKS_LIKE_A_NUMBER = /^\d[\d\s.,/:%e-]*$/i;
-
 const COLUMNS = ['Branch', 'Date', 'Group', 'Name', 'Waybills', 'Amount', ...Object.values(DUE_WORDS)];
-
-const asText = (name: string): string => (LOOKS_LIKE_A_NUMBER.test(name) ? `'${name}` : name);
 
 /** One table with the branch and date in every row, so that many days can be pasted under one another. */
 export function summaryCsv(summary: DaySummary, branch: Pick<Branch, 'code'>): string {
   const row = (group: string, name: string, count: number | null, ...amounts: number[]): unknown[] => [
-    asText(branch.code),
+    textCell(branch.code),
     summary.date,
     group,
-    asText(name),
+    textCell(name),
     count,
     ...amounts.map(plainMoney),
   ];
@@ -39,5 +39,5 @@ export function summaryCsv(summary: DaySummary, branch: Pick<Branch, 'code'>): s
     row('Not counted', 'Drafts', summary.drafts.count, summary.drafts.totalCents),
     row('Not counted', 'Voided', summary.voids.count, summary.voids.totalCents),
   ];
-  return BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data }, { escapeFormulae: FORMULA });
+  return BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data });
 }

@@ -6,7 +6,6 @@ import {
   Refused,
   type Membership,
   type User,
-  type Verdict,
   type Waybill,
 } from '@waybills/domain';
 
@@ -25,11 +24,6 @@ export type Caller = {
   /** Runs a write once for its key, and gives the same reply from then on. */
   once<Reply>(key: string, request: unknown, write: () => Reply): Reply;
 };
-
-export function allowed<Input>(verdict: Verdict<Input>): Input {
-  if (verdict.kind === 'refused') throw new Refused(verdict.refusal);
-  return verdict.input;
-}
 
 export function callerOf(records: Records, user: User): Caller {
   const memberships = records.memberships.filter(({ userId }) => userId === user.id);

@@ -1,7 +1,7 @@
-import { afterPartySave, invalid, judgePartySave, Refused } from '@waybills/domain';
+import { afterPartySave, allowed, invalid, judgePartySave, Refused } from '@waybills/domain';
 
 import type { Client } from '../client';
-import { allowed, type Caller } from './caller';
+import type { Caller } from './caller';
 import { pageOfChanges } from './paging';
 
 type Calls = Pick<Client, 'profile' | 'branches' | 'cities' | 'parties' | 'saveParty'>;

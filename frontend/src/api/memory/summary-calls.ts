@@ -1,5 +1,7 @@
 import {
+  DUE_FIELDS,
   duesOf,
+  isCounted,
   localDate,
   mapFields,
   SETTLEMENT_METHODS,
@@ -41,10 +43,7 @@ const tally = (rows: Waybill[]): DaySummary['drafts'] => ({
   totalCents: sum(rows, (row) => row.totalCents),
 });
 
-const dues = (rows: Waybill[]): Dues =>
-  mapFields(['dueNowCents', 'dueOnDeliveryCents', 'onAccountCents', 'onReceiptCents'], (due) =>
-    sum(rows, (row) => duesOf(row)[due]),
-  );
+const dues = (rows: Waybill[]): Dues => mapFields(DUE_FIELDS, (due) => sum(rows, (row) => duesOf(row)[due]));
 
 function byCounterparty(rows: Waybill[], direction: LedgerDirection): DaySummary['payables'] {
   const lines = rows.flatMap((row) => row.ledgerLines).filter((line) => line.direction === direction);
@@ -64,7 +63,7 @@ export function summaryCalls({ records, waybillsOf }: Caller): Pick<Client, 'day
     const standsApart = figure === 'drafts' || figure === 'voids';
     return waybillsOf(branchId)
       .filter((row) => (row.submittedOn ?? row.date) === date)
-      .filter(({ status }) => standsApart || status === 'submitted' || status === 'locked')
+      .filter(({ status }) => standsApart || isCounted(status))
       .filter((row) => IN_FIGURE[figure](row, key));
   }
 

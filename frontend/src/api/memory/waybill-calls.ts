@@ -2,8 +2,9 @@ import {
   afterPrint,
   afterSave,
   afterVoid,
-  foldText,
+  allowed,
   invalid,
+  isPastShipment,
   judgeSave,
   judgeVoid,
   localDate,
@@ -18,7 +19,7 @@ import {
 } from '@waybills/domain';
 
 import type { Client } from '../client';
-import { allowed, type Caller } from './caller';
+import type { Caller } from './caller';
 import { holderOf } from './number-calls';
 import { pageOfChanges, pageOfNewest } from './paging';
 import { storeWaybill, type Records } from './records';
@@ -55,13 +56,9 @@ export function waybillCalls({ records, user, memberships, inBranch, waybill, wa
         return holder && branchIds.includes(holder.branchId) ? holder : [];
       }),
 
-    lastShipment: async ({ branchId, consignorName, originCityId, destCityId }) =>
-      waybillsOf(branchId)
-        .filter(({ status }) => status === 'submitted' || status === 'locked')
-        .filter((row) => foldText(row.consignorName ?? '') === foldText(consignorName))
-        .filter(
-          (row) => !originCityId || !destCityId || (row.originCityId === originCityId && row.destCityId === destCityId),
-        )
+    lastShipment: async (query) =>
+      waybillsOf(query.branchId)
+        .filter((row) => isPastShipment(row, query))
         .sort(newestFirst)[0] ?? null,
 
     async saveWaybill(id, body, key) {
