@@ -1,3 +1,5 @@
+import { plural } from './words';
+
 const UNITS = [
   ['day', 86_400_000],
   ['hour', 3_600_000],
@@ -8,6 +10,5 @@ const UNITS = [
 export function formatAge(elapsedMs: number): string {
   const [unit, ms] = UNITS.find(([, length]) => elapsedMs >= length) ?? [];
   if (!ms) return 'just now';
-  const count = Math.floor(elapsedMs / ms);
-  return `${count} ${unit}${count === 1 ? '' : 's'} ago`;
+  return `${plural(Math.floor(elapsedMs / ms), unit)} ago`;
 }

@@ -23,6 +23,7 @@ export * from './waybill-number';
 export * from './waybill-order';
 export * from './waybill-rules';
 export * from './waybill-status';
+export * from './words';
 export * from './writes';
 
 // These build schemas when they run. Exported by name, they run at their first use and not at the app's start.

@@ -10,5 +10,4 @@ export const settingsIds = {
   queueRetry: 'queue-retry',
   queueOpen: 'queue-open',
   queueDiscard: 'queue-discard',
-  queueCopy: 'queue-copy',
 } as const;

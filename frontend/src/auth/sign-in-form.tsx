@@ -10,7 +10,7 @@ import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { IconButton } from '@/src/components/icon-button';
 import { Notice } from '@/src/components/notice';
-import { TextField, type TextFieldProps } from '@/src/components/text-field';
+import { nextKey, TextField, type TextFieldProps } from '@/src/components/text-field';
 import { useSession } from '@/src/hooks/session';
 import { space } from '@/src/theme';
 
@@ -43,7 +43,7 @@ export function SignInForm({ serverUrl, email }: Omit<Values, 'password'>): Reac
           label="Server address"
           placeholder="https://waybills.example.com"
           inputMode="url"
-          onSubmitEditing={() => setFocus('email')}
+          {...nextKey(() => setFocus('email'))}
           testID={authIds.server}
         />
       )}
@@ -53,7 +53,7 @@ export function SignInForm({ serverUrl, email }: Omit<Values, 'password'>): Reac
         label="E-mail"
         inputMode="email"
         autoComplete="username"
-        onSubmitEditing={() => setFocus('password')}
+        {...nextKey(() => setFocus('password'))}
         testID={authIds.email}
       />
       <SignInField
@@ -62,8 +62,8 @@ export function SignInForm({ serverUrl, email }: Omit<Values, 'password'>): Reac
         label="Password"
         autoComplete="current-password"
         secureTextEntry={!revealed}
+        {...nextKey(() => isSubmitting || submit())}
         enterKeyHint="go"
-        onSubmitEditing={() => isSubmitting || submit()}
         accessory={
           <IconButton
             bare
@@ -96,9 +96,6 @@ function SignInField({
       onChangeText={onChange}
       error={fieldState.error?.message}
       autoCapitalize="none"
-      enterKeyHint="next"
-      submitBehavior="submit"
-      blurOnSubmit={false}
       {...rest}
     />
   );

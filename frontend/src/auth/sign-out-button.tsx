@@ -1,3 +1,4 @@
+import { plural } from '@waybills/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -17,7 +18,7 @@ export function SignOutButton(): ReactElement {
 
   const agreesToLeaveWork = (): Promise<boolean> =>
     confirm({
-      title: pending === 1 ? '1 change has not been sent' : `${pending} changes have not been sent`,
+      title: `${plural(pending, 'change has', 'changes have')} not been sent`,
       message:
         'Unsent changes stay on this device, and are sent when you sign in here again. Until then nobody else can see them.',
       confirmLabel: 'Sign out',

@@ -1,6 +1,6 @@
-import { foldText, type Branch, type City, type Organization } from '@waybills/domain';
+import { dotted, foldText, type Branch, type City, type Organization } from '@waybills/domain';
 
-import { sortByName } from '@/src/store/shelves';
+import { sortByName } from '@/src/store/sort-by-name';
 
 /** A longer list gets a search field, and its recent branches stand apart at the top. */
 export const LONG_LIST = 8;
@@ -33,7 +33,7 @@ export function branchChoices({ branches, organizations, cities, recentIds }: Kn
 
   function group(title: string, members: Branch[], namesOwner = false): BranchChoice[] {
     const lines = members.map((branch): BranchChoice => {
-      const place = [cityOf(branch), namesOwner && ownerOf(branch)].filter(Boolean).join(' · ');
+      const place = dotted(cityOf(branch), namesOwner && ownerOf(branch));
       return { kind: 'branch', branch, place };
     });
     return title && lines.length > 0 ? [{ kind: 'heading', title }, ...lines] : lines;

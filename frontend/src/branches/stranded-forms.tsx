@@ -1,4 +1,4 @@
-import { DIRECTION_WORDS, MONEY_FIELDS, TEXT_FIELDS, type City, type WaybillForm } from '@waybills/domain';
+import { DIRECTION_WORDS, dotted, MONEY_FIELDS, TEXT_FIELDS, type City, type WaybillForm } from '@waybills/domain';
 import type { ReactElement } from 'react';
 
 import { branchIds } from '@/constants/test-ids/branches';
@@ -8,7 +8,6 @@ import { describeValue, FIELD_NAMES } from '@/src/editor/changes/wording';
 import { useAppSelector } from '@/src/hooks/workspace';
 import { selectCitiesById } from '@/src/store/select-directory';
 
-const words = (...parts: string[]): string => parts.filter(Boolean).join(' · ');
 const withUnit = (typed: string, unit: string): string => typed && `${typed} ${unit}`;
 
 /** The text as it was typed, which need not be well-formed. */
@@ -23,11 +22,11 @@ function factsOf(form: WaybillForm, cities: ReadonlyMap<string, City>): [label: 
     ]),
     ...form.cargoLines.map(({ name, packages, weightKg, volumeM3 }, at): [string, string] => [
       `Cargo ${at + 1}`,
-      words(name, withUnit(packages, 'packages'), withUnit(weightKg, 'kg'), withUnit(volumeM3, 'm³')),
+      dotted(name, withUnit(packages, 'packages'), withUnit(weightKg, 'kg'), withUnit(volumeM3, 'm³')),
     ]),
     ...form.ledgerLines.map(({ direction, amountCents, label, counterparty }): [string, string] => [
       DIRECTION_WORDS[direction].name,
-      words(amountCents, label, counterparty),
+      dotted(amountCents, label, counterparty),
     ]),
   ];
 }

@@ -1,4 +1,5 @@
 import {
+  dotted,
   formatDate,
   formatMeasure,
   formatMoney,
@@ -49,10 +50,7 @@ function Offer({ last }: { last: Waybill }): ReactElement {
     },
   });
   const { weightKg } = sumCargo(last.cargoLines);
-  const facts = [
-    last.date && formatDate(last.date),
-    weightKg > 0 ? `${formatMeasure(weightKg, WEIGHT)} kg` : 'not weighed',
-  ];
+  const weight = weightKg > 0 ? `${formatMeasure(weightKg, WEIGHT)} kg` : 'not weighed';
   return (
     <Tap
       onPress={() => setValue('freightCents', plainMoney(last.freightCents), { shouldDirty: true })}
@@ -63,7 +61,7 @@ function Offer({ last }: { last: Waybill }): ReactElement {
       <View style={fill}>
         <Text variant="strong">Last freight on this route: {formatMoney(last.freightCents)}</Text>
         <Text variant="caption" color="secondary">
-          {facts.filter(Boolean).join(' · ')}
+          {dotted(last.date && formatDate(last.date), weight)}
         </Text>
       </View>
       <Text variant="button" color="blue">

@@ -5,11 +5,10 @@ import { Box } from '@/src/platform/box';
 import { Tap } from '@/src/platform/tap';
 import { colors, radius, size, space, tones, type Tone } from '@/src/theme';
 
-import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { washes } from './wash';
 
-export type Choice<Value> = { value: Value; label: string; icon?: IconName; tone?: Tone; testID?: string };
+export type Choice<Value> = { value: Value; label: string; tone?: Tone; testID?: string };
 
 type Props<Value> = {
   /** What a screen reader calls the group. */
@@ -64,7 +63,6 @@ function Radios<Value>({ label, options, value, onChange, readOnly, ...looks }: 
             style={[styles.option, looks.optionStyle, readOnly && !chosen && styles.dimmed]}
           >
             <Box style={[styles.face, looks.faceStyle, chosen && washes[tone]]}>
-              {option.icon && <Icon name={option.icon} size={15} color={ink} />}
               <Text variant="strong" color={ink}>
                 {option.label}
               </Text>

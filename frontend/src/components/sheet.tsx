@@ -14,14 +14,12 @@ type Props = {
   subtitle?: string;
   /** Called for the back button, Android's back button and Escape. */
   onClose(): void;
-  /** Buttons at the right of the header. */
-  actions?: ReactNode;
   children: ReactNode;
   testID?: string;
 };
 
 /** A full page over the current screen, which keeps its state beneath. It shows for as long as it is mounted. */
-export function Sheet({ title, subtitle, onClose, actions, children, testID }: Props): ReactElement {
+export function Sheet({ title, subtitle, onClose, children, testID }: Props): ReactElement {
   return (
     <Modal
       statusBarTranslucent
@@ -32,9 +30,7 @@ export function Sheet({ title, subtitle, onClose, actions, children, testID }: P
     >
       <Screen testID={testID}>
         <View style={[fill, column]}>
-          <Header title={title} subtitle={subtitle} onBack={onClose} backTestID={commonIds.sheetClose}>
-            {actions}
-          </Header>
+          <Header title={title} subtitle={subtitle} onBack={onClose} backTestID={commonIds.sheetClose} />
           {children}
         </View>
         <Overlays />

@@ -18,6 +18,12 @@ export type TextFieldProps = FieldProps &
     ref?: Ref<TextInput>;
   };
 
+/** The props of a field whose Enter key moves on and leaves the keyboard up. */
+export function nextKey(moveOn: () => unknown): Partial<TextFieldProps> {
+  // The web build knows only the older name of `submitBehavior`.
+  return { enterKeyHint: 'next', submitBehavior: 'submit', blurOnSubmit: false, onSubmitEditing: moveOn };
+}
+
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, hideLabel, error, hint, style, leading, accessory, inputStyle, boxStyle, ...input } = props;
   const [focused, setFocused] = useState(false);

@@ -14,21 +14,13 @@ type Props = {
   kind?: 'checkbox' | 'switch';
   value: boolean;
   onChange(value: boolean): void;
-  disabled?: boolean;
   testID?: string;
 };
 
 /** The whole row is the control. */
-export function ToggleRow({ label, hint, kind = 'checkbox', value, onChange, disabled, testID }: Props): ReactElement {
+export function ToggleRow({ label, hint, kind = 'checkbox', value, onChange, testID }: Props): ReactElement {
   return (
-    <Tap
-      role={kind}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      testID={testID}
-      style={[styles.row, disabled && styles.disabled]}
-    >
+    <Tap role={kind} aria-checked={value} onPress={() => onChange(!value)} testID={testID} style={styles.row}>
       {kind === 'checkbox' && (
         <Icon name={value ? 'checkbox' : 'square-outline'} size={24} color={value ? 'green' : 'secondary'} />
       )}
@@ -51,7 +43,6 @@ export function ToggleRow({ label, hint, kind = 'checkbox', value, onChange, dis
 
 const styles = StyleSheet.create({
   row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.field },
-  disabled: { opacity: 0.5 },
   words: { flex: 1 },
   track: { width: 46, padding: 3, borderWidth: 1, borderRadius: radius.round, borderColor: colors.faint },
   trackOn: { alignItems: 'flex-end', borderColor: colors.green, backgroundColor: colors.green },

@@ -9,7 +9,7 @@ import { Header } from '@/src/components/header';
 import { EmptyState, ErrorState, LoadingState } from '@/src/components/states';
 import { useAppSelector, useCurrentBranch, useIsOffline, useWorkspace } from '@/src/hooks/workspace';
 import type { OpenForm } from '@/src/store/open-form';
-import { selectBranchById } from '@/src/store/select-directory';
+import { selectBranchById, selectLostBranch } from '@/src/store/select-directory';
 import { selectWaybillView } from '@/src/store/select-waybills';
 import type { WaybillView } from '@/src/store/waybill-view';
 
@@ -51,11 +51,11 @@ export function FoundEditor({ waybillId, open, ...host }: Props): ReactElement {
   const kept = useAppSelector((state) => (opening ? null : (state.forms[waybillId] ?? null)));
   const branchId = view?.waybill.branchId ?? kept?.branchId;
   const branch = useAppSelector((state) => selectBranchById(state, branchId));
-  const lost = useAppSelector((state) => state.directory.lostBranches.find((gone) => gone.branch.id === branchId));
+  const lost = useAppSelector((state) => selectLostBranch(state, branchId));
 
   // Once open it stays open, whatever becomes of the current branch or the cache.
   if (opening) return <OpenEditor opening={opening} {...host} />;
-  const own = branch?.id === current?.id ? branch : (view?.unsynced || kept) && lost?.branch;
+  const own = branch?.id === current?.id ? branch : (view?.unsynced || kept) && lost;
   const ready = own && open(own, view, kept);
   if (ready) setOpening(ready);
 

@@ -29,8 +29,7 @@ export function VoidDialog({ waybill, onClose }: { waybill: Waybill; onClose(): 
 
   const voidIt = handleSubmit(async ({ reason }) => {
     const outcome = await waybills.void(waybill, reason);
-    if (outcome.kind === 'notStored') return setError('reason', { message: outcome.message });
-    if (outcome.kind === 'notAllowed') return setError('reason', { message: outcome.refusal.message });
+    if ('message' in outcome) return setError('reason', { message: outcome.message });
     // A void that the server refuses is explained on the waybill.
     if (outcome.kind === 'saved' || outcome.kind === 'queued') await keeper.discard();
     onClose();

@@ -1,6 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { goBack } from '@/src/components/go-back';
 import { Screen } from '@/src/components/screen';
 import { dismissToast } from '@/src/components/toast';
 import { useAppSelector, useCurrentBranch, useWorkspace } from '@/src/hooks/workspace';
@@ -12,14 +13,12 @@ import { WaybillEditor } from './waybill-editor';
 
 export { WaybillEditor };
 
-const toList = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
-
 export function StoredWaybillScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   useEffect(dismissToast, []);
   return (
     <Screen>
-      <WaybillEditor waybillId={id} onClosed={toList} />
+      <WaybillEditor waybillId={id} onClosed={goBack} />
     </Screen>
   );
 }
@@ -43,11 +42,11 @@ export function NewWaybillScreen(): ReactElement {
         <FoundEditor
           waybillId={repeat}
           embedded={false}
-          onClosed={toList}
+          onClosed={goBack}
           open={(own, view) => view && openRepeat(own, view.waybill)}
         />
       ) : (
-        blank && <OpenEditor opening={blank} previousId={after} embedded={false} onClosed={toList} />
+        blank && <OpenEditor opening={blank} previousId={after} embedded={false} onClosed={goBack} />
       )}
     </Screen>
   );

@@ -1,15 +1,9 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 
 import { device } from '@/src/platform/device';
 import { createSession, type Session, type SessionState } from '@/src/sync/session';
+
+import { useProvided } from './use-provided';
 
 const SessionContext = createContext<Session | null>(null);
 
@@ -23,9 +17,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
 }
 
 export function useSession(): Session {
-  const session = use(SessionContext);
-  if (!session) throw new Error('useSession needs a SessionProvider above it.');
-  return session;
+  return useProvided(SessionContext);
 }
 
 export function useSessionState(): SessionState {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Unreachable } from '@/src/api/client';
-import { messageOf } from '@/src/sync/context';
+import { messageOf } from '@/src/sync/message-of';
 
 import { useIsOffline } from './workspace';
 

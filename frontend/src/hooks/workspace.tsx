@@ -1,10 +1,12 @@
 import type { Branch } from '@waybills/domain';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { Provider, useSelector } from 'react-redux';
 
 import { selectCurrentBranch } from '@/src/store/select-directory';
 import type { State } from '@/src/store/store';
 import type { Workspace } from '@/src/sync/workspace';
+
+import { useProvided } from './use-provided';
 
 const WorkspaceContext = createContext<Workspace | null>(null);
 
@@ -23,9 +25,7 @@ export function WorkspaceProvider({
 }
 
 export function useWorkspace(): Workspace {
-  const workspace = use(WorkspaceContext);
-  if (!workspace) throw new Error('useWorkspace needs a signed-in user.');
-  return workspace;
+  return useProvided(WorkspaceContext);
 }
 
 export const useAppSelector = useSelector.withTypes<State>();

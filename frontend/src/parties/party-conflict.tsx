@@ -1,4 +1,4 @@
-import { mergeParty, partyDifferences, type PartyChoices, type PartyField, type PartyState } from '@waybills/domain';
+import { mergeParty, partyDifferences, type PartyChoices, type PartyState } from '@waybills/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { partyIds } from '@/constants/test-ids/parties';
@@ -11,7 +11,7 @@ import { SideChoice } from '@/src/components/side-choice';
 import { useAppSelector } from '@/src/hooks/workspace';
 import { selectCitiesById } from '@/src/store/select-directory';
 
-import { FIELD_NAMES, TYPE_LOOKS } from './party-words';
+import { describePartyField, PARTY_FIELD_NAMES } from './party-words';
 import type { PartyConflict } from './use-party-edits';
 
 type Props = {
@@ -28,12 +28,6 @@ export function PartyConflictView({ conflict, busy, onSave, onDiscard, children 
   const cities = useAppSelector(selectCitiesById);
   const [choices, setChoices] = useState<PartyChoices>({});
 
-  function wordsFor(party: PartyState, field: PartyField): string {
-    if (field === 'type') return TYPE_LOOKS[party.type].name;
-    if (field === 'deleted') return party.deleted ? 'Deleted' : 'Kept';
-    return (field === 'cityId' ? cities.get(party.cityId ?? '')?.name : party[field]) ?? '—';
-  }
-
   return (
     <>
       <FormScroll testID={partyIds.conflict}>
@@ -44,10 +38,10 @@ export function PartyConflictView({ conflict, busy, onSave, onDiscard, children 
           message="Choose what to keep where the two copies differ, then save."
         />
         {partyDifferences(conflict, choices).map(({ field, side: taken }) => (
-          <Section bare key={field} title={FIELD_NAMES[field]}>
+          <Section bare key={field} title={PARTY_FIELD_NAMES[field]}>
             <SideChoice
-              label={FIELD_NAMES[field]}
-              wordsFor={(side) => wordsFor(conflict[side], field)}
+              label={PARTY_FIELD_NAMES[field]}
+              wordsFor={(side) => describePartyField(field, conflict[side], cities)}
               taken={taken}
               onChoose={(side) => setChoices({ ...choices, [field]: side })}
               testID={(side) => partyIds.choice(field, side)}

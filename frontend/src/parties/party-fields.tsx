@@ -10,10 +10,10 @@ import { Segments } from '@/src/components/choices';
 import { Field } from '@/src/components/field';
 import { IconButton } from '@/src/components/icon-button';
 import { fill, Row } from '@/src/components/row';
-import { TextField, type TextFieldProps } from '@/src/components/text-field';
+import { nextKey, TextField, type TextFieldProps } from '@/src/components/text-field';
 import { CityField } from '@/src/editor/pickers/city-field';
 
-import { FIELD_NAMES, TYPE_LOOKS } from './party-words';
+import { PARTY_FIELD_NAMES, TYPE_LOOKS } from './party-words';
 
 type PartyForm = z.input<typeof partyContentSchema>;
 type TextName = 'name' | 'contact' | 'phone' | 'address';
@@ -44,20 +44,14 @@ export function PartyFields({ form: { control, setFocus }, orgId, readOnly }: Pr
       render={({ field: { value, onChange, ref }, fieldState }) => (
         <TextField
           ref={ref}
-          label={FIELD_NAMES[name]}
+          label={PARTY_FIELD_NAMES[name]}
           value={value ?? ''}
           onChangeText={onChange}
           error={fieldState.error?.message}
           readOnly={readOnly}
           placeholder={readOnly ? '—' : name === 'name' ? 'Company or person' : 'Optional'}
           testID={partyIds.field(name)}
-          // The web build knows only the older name of `submitBehavior`.
-          {...(next && {
-            enterKeyHint: 'next',
-            submitBehavior: 'submit',
-            blurOnSubmit: false,
-            onSubmitEditing: () => setFocus(next),
-          })}
+          {...(next && nextKey(() => setFocus(next)))}
           {...props}
         />
       )}
@@ -70,9 +64,9 @@ export function PartyFields({ form: { control, setFocus }, orgId, readOnly }: Pr
         control={control}
         name="type"
         render={({ field: { value, onChange } }) => (
-          <Field label={FIELD_NAMES.type}>
+          <Field label={PARTY_FIELD_NAMES.type}>
             <Segments
-              label={FIELD_NAMES.type}
+              label={PARTY_FIELD_NAMES.type}
               options={TYPE_OPTIONS}
               value={value}
               onChange={onChange}
@@ -90,7 +84,7 @@ export function PartyFields({ form: { control, setFocus }, orgId, readOnly }: Pr
         render={({ field: { value = null, onChange } }) => (
           <Row style={styles.city}>
             <CityField
-              label={FIELD_NAMES.cityId}
+              label={PARTY_FIELD_NAMES.cityId}
               orgId={orgId}
               cityId={value}
               onChange={onChange}

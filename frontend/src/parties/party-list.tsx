@@ -1,3 +1,4 @@
+import type { PartyType } from '@waybills/domain';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +8,8 @@ import { List, type ListRef } from '@/src/components/list';
 import { EmptyState, ErrorState, LoadingState } from '@/src/components/states';
 import { useAppSelector, useWorkspace } from '@/src/hooks/workspace';
 import type { PartyView } from '@/src/store/party-view';
-import { filterParties, selectParties, selectPartyShelf, type PartyFilter } from '@/src/store/select-parties';
+import { searchParties } from '@/src/store/search-parties';
+import { selectParties, selectPartyShelf } from '@/src/store/select-parties';
 import { space } from '@/src/theme';
 
 import { PartyRow } from './party-row';
@@ -18,12 +20,12 @@ const PAGE_ROWS = 50;
 
 const renderRow = ({ item }: { item: PartyView }): ReactElement => <PartyRow view={item} />;
 
-export function PartyList({ orgId, q, type }: PartyFilter & { orgId: string }): ReactElement {
+export function PartyList({ orgId, q, type }: { orgId: string; q: string; type: PartyType | null }): ReactElement {
   const { syncNow } = useWorkspace();
   const views = useAppSelector((state) => selectParties(state, orgId));
   const [scrolled, setScrolled] = useState({ q, type, rows: PAGE_ROWS });
   const rows = scrolled.q === q && scrolled.type === type ? scrolled.rows : PAGE_ROWS;
-  const found = filterParties(views, { q, type }, rows);
+  const found = searchParties(views, ({ party }) => (type === null || party.type === type ? party : null), q, rows);
   const [pulled, setPulled] = useState(false);
 
   const list = useRef<ListRef<PartyView>>(null);

@@ -1,3 +1,4 @@
+import { dotted } from '@waybills/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -36,7 +37,7 @@ export const PartyRow = memo(function PartyRow({ view }: { view: PartyView }): R
             {party.name}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>
-            {[party.phone, city, party.contact].filter(Boolean).join(' · ') || 'No details yet'}
+            {dotted(party.phone, city, party.contact) || 'No details yet'}
           </Text>
           <View style={styles.marks}>
             <Pill label={typeName} tone={tone} />

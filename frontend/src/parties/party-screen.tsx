@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { partyIds } from '@/constants/test-ids/parties';
 import { column } from '@/src/components/form-scroll';
+import { goBack } from '@/src/components/go-back';
 import { Header } from '@/src/components/header';
 import { Screen } from '@/src/components/screen';
 import { EmptyState, LoadingState } from '@/src/components/states';
@@ -15,7 +16,7 @@ import { selectPartyShelf, selectPartyView } from '@/src/store/select-parties';
 import { PartyEditor } from './party-editor';
 import { useMayEditParties } from './use-may-edit';
 
-const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/parties'));
+const toList = (): void => goBack('/parties');
 
 /** `/party/new` creates; any other id is looked up in the address book. */
 export function PartyScreen(): ReactElement {
@@ -46,12 +47,12 @@ function OpenParty({ id, orgId }: { id: string; orgId: string }): ReactElement {
       <View style={column}>
         <Header
           title={isNew ? 'New party' : mayEdit ? 'Edit party' : 'Party'}
-          onBack={goBack}
+          onBack={toList}
           backTestID={partyIds.back}
         />
       </View>
       {opened ? (
-        <PartyEditor id={partyId} orgId={orgId} view={view} readOnly={!mayEdit} onDone={goBack} />
+        <PartyEditor id={partyId} orgId={orgId} view={view} readOnly={!mayEdit} onDone={toList} />
       ) : loading ? (
         <LoadingState />
       ) : (

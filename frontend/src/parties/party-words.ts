@@ -1,4 +1,4 @@
-import type { PartyField, PartyType } from '@waybills/domain';
+import type { City, PartyField, PartyState, PartyType } from '@waybills/domain';
 
 import type { Tone } from '@/src/theme';
 
@@ -7,7 +7,7 @@ export const TYPE_LOOKS: Record<PartyType, { name: string; tone: Tone }> = {
   consignee: { name: 'Consignee', tone: 'blue' },
 };
 
-export const FIELD_NAMES: Record<PartyField, string> = {
+export const PARTY_FIELD_NAMES: Record<PartyField, string> = {
   type: 'Type',
   name: 'Name',
   contact: 'Contact',
@@ -16,3 +16,9 @@ export const FIELD_NAMES: Record<PartyField, string> = {
   address: 'Address',
   deleted: 'In the address book',
 };
+
+export function describePartyField(field: PartyField, party: PartyState, cities: ReadonlyMap<string, City>): string {
+  if (field === 'type') return TYPE_LOOKS[party.type].name;
+  if (field === 'deleted') return party.deleted ? 'Deleted' : 'Kept';
+  return (field === 'cityId' ? cities.get(party.cityId ?? '')?.name : party[field]) ?? '—';
+}

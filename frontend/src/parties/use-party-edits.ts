@@ -63,8 +63,6 @@ export function usePartyEdits(id: string, orgId: string, view: PartyView | null)
         setConflict(null);
         break;
       case 'notAllowed':
-        setProblem(outcome.refusal.message);
-        break;
       case 'notStored':
         setProblem(outcome.message);
     }

@@ -1,3 +1,4 @@
+import { plural } from '@waybills/domain';
 import type { ReactElement } from 'react';
 
 import { printIds } from '@/constants/test-ids/print';
@@ -46,7 +47,7 @@ export function PrintActions({ printing, count, onPrint }: Props): ReactElement 
       ) : (
         <Button
           icon="print"
-          label={count === 1 ? 'Print 1 copy' : `Print ${count} copies`}
+          label={`Print ${plural(count, 'copy', 'copies')}`}
           disabled={count === 0}
           busy={step.kind === 'busy'}
           onPress={onPrint}

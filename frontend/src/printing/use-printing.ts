@@ -45,7 +45,7 @@ export function usePrinting(onDone: () => void): Printing {
   async function count(onPaper: Waybill): Promise<PrintStep | 'counted'> {
     const stop = await waybills.countPrint(onPaper);
     if (!stop) return 'counted';
-    return { kind: 'notCounted', onPaper, message: stop.kind === 'notStored' ? stop.message : stop.refusal.message };
+    return { kind: 'notCounted', onPaper, message: stop.message };
   }
 
   async function print(onPaper: Waybill, html: string): Promise<PrintStep | 'counted'> {

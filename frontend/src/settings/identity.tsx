@@ -1,4 +1,4 @@
-import type { Role } from '@waybills/domain';
+import { dotted, type Role } from '@waybills/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,7 @@ export function Identity({ compact, testID }: { compact?: boolean; testID?: stri
           {name}
         </Text>
         <Text variant="caption" color="secondary">
-          {[role && ROLE_NAMES[role], !compact && email].filter(Boolean).join(' · ')}
+          {dotted(role && ROLE_NAMES[role], !compact && email)}
         </Text>
       </View>
     </Row>

@@ -1,3 +1,4 @@
+import { dotted } from '@waybills/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,7 +14,7 @@ import { Text } from '@/src/components/text';
 import { toast } from '@/src/components/toast';
 import { useAppSelector, useCurrentBranch, useIsOffline, useWorkspace } from '@/src/hooks/workspace';
 import { mayBeAccepted, type PendingOp } from '@/src/store/pending-op';
-import { selectBranchById } from '@/src/store/select-directory';
+import { selectBranchById, selectLostBranch } from '@/src/store/select-directory';
 import { selectWaybillView } from '@/src/store/select-waybills';
 
 import { actionOf, attemptsOf, standingOf } from './queue-words';
@@ -34,15 +35,15 @@ function Changes({ first, ops }: { first: PendingOp; ops: PendingOp[] }): ReactE
   const retry = useAppSelector((state) => state.retries[recordId]);
   const view = useAppSelector((state) => selectWaybillView(state, recordId));
   const branch = useAppSelector((state) => selectBranchById(state, first.branchId ?? undefined));
-  const lost = useAppSelector((state) => state.directory.lostBranches.find((was) => was.branch.id === first.branchId));
+  const lost = useAppSelector((state) => selectLostBranch(state, first.branchId));
   const [reading, setReading] = useState(false);
 
   const waybill = view?.attention?.mine ?? view?.waybill;
   const party = ops.filter((op) => op.entity === 'party').at(-1)?.payload;
   const record = party ?? waybill;
   const title = party?.name ?? waybill?.number ?? waybill?.consigneeName ?? 'Waybill with no number';
-  const place = branch ?? lost?.branch;
-  const where = party ? 'Address book' : [place?.code, place?.name, !branch && 'no access'].filter(Boolean).join(' · ');
+  const place = branch ?? lost;
+  const where = party ? 'Address book' : dotted(place?.code, place?.name, !branch && 'no access');
 
   /** A record that no editor here can open is still shown, so that nothing typed is out of reach. */
   async function open(): Promise<void> {

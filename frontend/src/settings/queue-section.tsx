@@ -1,3 +1,4 @@
+import { plural } from '@waybills/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -39,7 +40,7 @@ export function QueueSection(): ReactElement {
         <Text color="secondary" style={fill} testID={ops.length === 0 ? settingsIds.queueEmpty : undefined}>
           {ops.length === 0
             ? 'Everything has been sent.'
-            : `${ops.length} ${ops.length === 1 ? 'change is' : 'changes are'} only on this device.`}
+            : `${plural(ops.length, 'change is', 'changes are')} only on this device.`}
         </Text>
         <Button kind="washed" icon="sync" label="Sync now" busy={syncing} onPress={sync} testID={settingsIds.syncNow} />
       </Card>

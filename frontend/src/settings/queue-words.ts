@@ -1,3 +1,5 @@
+import { plural } from '@waybills/domain';
+
 import type { PendingOp } from '@/src/store/pending-op';
 import type { Retry } from '@/src/store/store';
 import type { Tone } from '@/src/theme';
@@ -12,7 +14,7 @@ export function actionOf(op: PendingOp): string {
 }
 
 export function attemptsOf({ attempts }: PendingOp): string {
-  return attempts === 0 ? 'Not tried yet' : attempts === 1 ? '1 attempt' : `${attempts} attempts`;
+  return attempts === 0 ? 'Not tried yet' : plural(attempts, 'attempt');
 }
 
 /** Where a record's first change stands. Those behind it wait for that one. */

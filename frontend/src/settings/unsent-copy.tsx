@@ -1,27 +1,22 @@
-import { MERGE_PARTS, type City, type MergePart, type Party, type Waybill } from '@waybills/domain';
+import { MERGE_PARTS, PARTY_FIELDS, type City, type MergePart, type Party, type Waybill } from '@waybills/domain';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
 import { FormScroll } from '@/src/components/form-scroll';
 import { Sheet } from '@/src/components/sheet';
-import { describePart, describeValue, FIELD_NAMES } from '@/src/editor/changes/wording';
+import { describePart, FIELD_NAMES } from '@/src/editor/changes/wording';
 import { useAppSelector } from '@/src/hooks/workspace';
+import { describePartyField, PARTY_FIELD_NAMES } from '@/src/parties/party-words';
 import { isWaybill } from '@/src/store/pending-op';
 import { selectCitiesById } from '@/src/store/select-directory';
 
-function factsOf(record: Waybill | Party, cities: ReadonlyMap<string, City>): [string, string | null][] {
+function factsOf(record: Waybill | Party, cities: ReadonlyMap<string, City>): [string, string][] {
   if (isWaybill(record)) {
     const parts = Object.keys(MERGE_PARTS) as MergePart[];
     return parts.map((part) => [FIELD_NAMES[part], describePart(part, record, cities)]);
   }
-  return [
-    ['Name', record.name],
-    ['Contact', record.contact],
-    ['Phone', record.phone],
-    ['City', describeValue('destCityId', record.cityId, cities)],
-    ['Address', record.address],
-  ];
+  return PARTY_FIELDS.map((field) => [PARTY_FIELD_NAMES[field], describePartyField(field, record, cities)]);
 }
 
 type Props = { title: string; subtitle: string; record: Waybill | Party; onClose(): void };

@@ -7,6 +7,10 @@ export function selectBranchById(state: State, branchId: string | undefined): Br
   return state.directory.branches.find(({ id }) => id === branchId) ?? null;
 }
 
+export function selectLostBranch(state: State, branchId: string | null | undefined): Branch | null {
+  return state.directory.lostBranches.find(({ branch }) => branch.id === branchId)?.branch ?? null;
+}
+
 /** Null until one is chosen, and after the chosen one is taken away. */
 export function selectCurrentBranch(state: State): Branch | null {
   return selectBranchById(state, state.preferences.recentBranchIds[0]);

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { matchesSearch, searchKeys, searchTerms, type Party, type PartyType, type SearchKeys } from '@waybills/domain';
+import type { Party } from '@waybills/domain';
 
 import { createOverlay } from './overlay';
 import { viewOfParty, type PartyView } from './party-view';
@@ -40,27 +40,3 @@ export const selectParties: (state: State, orgId: string) => readonly PartyView[
     return [...queuedOnly, ...cached].filter(({ party, attention }) => !party.deleted || attention);
   },
 );
-
-type Searched = Pick<Party, 'name' | 'contact' | 'phone'>;
-
-const keysMade = new WeakMap<Searched, SearchKeys>();
-
-export function partySearchKeys(party: Searched): SearchKeys {
-  let keys = keysMade.get(party);
-  if (!keys) keysMade.set(party, (keys = searchKeys([party.name, party.contact], [party.phone])));
-  return keys;
-}
-
-export type PartyFilter = { q: string; type: PartyType | null };
-
-/** Parties with the text in their name, contact or phone. It stops at `limit`. */
-export function filterParties(views: readonly PartyView[], { q, type }: PartyFilter, limit = Infinity): PartyView[] {
-  const terms = searchTerms(q);
-  const found: PartyView[] = [];
-  for (const view of views) {
-    if (found.length >= limit) break;
-    if (type !== null && view.party.type !== type) continue;
-    if (terms.text === '' || matchesSearch(partySearchKeys(view.party), terms)) found.push(view);
-  }
-  return found;
-}

@@ -1,10 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   matchesSearch,
   newestFirst,
   searchTerms,
   waybillSearchKeys,
-  type SearchKeys,
   type Waybill,
   type WaybillStatus,
 } from '@waybills/domain';
@@ -50,12 +49,7 @@ export const selectBranchWaybills: (state: State, branchId: string) => readonly 
 
 export type WaybillFilter = { q: string; status: WaybillStatus | null };
 
-const keysMade = new WeakMap<Waybill, SearchKeys>();
-
-function keysOf(waybill: Waybill): SearchKeys {
-  if (!keysMade.has(waybill)) keysMade.set(waybill, waybillSearchKeys(waybill));
-  return keysMade.get(waybill)!;
-}
+const keysOf = weakMapMemoize(waybillSearchKeys);
 
 /** A search takes all that matches. The plain list stops at the shelf's floor, so that it has no gaps. */
 export function filterWaybills(

@@ -1,6 +1,7 @@
 import { newestFirst, type Party, type Waybill } from '@waybills/domain';
 
 import { newerCopy, type ServerCopy } from './pending-op';
+import { sortByName } from './sort-by-name';
 
 export const CACHED_WAYBILLS = 500;
 const CACHED_PARTIES = 100_000;
@@ -44,14 +45,6 @@ function mergeRows<Row extends ServerCopy>(
     changed = true;
   }
   return changed ? sorted([...byId.values()]) : rows;
-}
-
-/** `localeCompare` is too slow on Hermes for a whole address book. */
-export function sortByName<Item>(items: readonly Item[], nameOf: (item: Item) => string): Item[] {
-  return items
-    .map((item) => ({ item, key: nameOf(item).toLowerCase() }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ item }) => item);
 }
 
 export function withWaybills(shelf: WaybillShelf, fresh: readonly Waybill[]): WaybillShelf {

@@ -6,9 +6,8 @@ import { Button } from '@/src/components/button';
 import { Section } from '@/src/components/section';
 import { Text } from '@/src/components/text';
 
-import type { PartProps } from './figure';
+import { NO_COUNTERPARTY, type PartProps } from './figure';
 import { FigureRow } from './figure-row';
-import { NO_COUNTERPARTY } from './words';
 
 const FIRST_ROWS = 6;
 const MORE_ROWS = 50;

@@ -1,3 +1,4 @@
+import { dotted, plural } from '@waybills/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +10,6 @@ import { Tap } from '@/src/platform/tap';
 import { colors, radius, size, space, type ColorName } from '@/src/theme';
 
 import type { Figure, OpenFigure } from './figure';
-import { waybillCount } from './words';
 
 type Props = {
   of: Figure;
@@ -34,7 +34,7 @@ export function FigureRow({ of, count, amount, color = 'text', note, swatch, onO
           {of.title}
         </Text>
         <Text variant="caption" color="secondary">
-          {note && !none ? `${waybillCount(count)} · ${note}` : waybillCount(count)}
+          {dotted(plural(count, 'waybill'), !none && note)}
         </Text>
       </View>
       <Text variant="figure" color={none ? 'faint' : color}>

@@ -7,3 +7,5 @@ export type OpenFigure = (figure: Figure) => void;
 
 /** What each part of the summary is given. */
 export type PartProps = { summary: DaySummary; onOpen: OpenFigure };
+
+export const NO_COUNTERPARTY = 'No counterparty';

@@ -1,3 +1,4 @@
+import { plural } from '@waybills/domain';
 import type { ReactElement } from 'react';
 
 import { summaryIds } from '@/constants/test-ids/summary';
@@ -16,7 +17,7 @@ export function ReadNotices({ read }: { read: DayRead<unknown> }): ReactElement 
       {waiting > 0 && (
         <Notice
           tone="amber"
-          message={`Not included yet: ${waiting === 1 ? '1 change' : `${waiting} changes`} waiting on this device.`}
+          message={`Not included yet: ${plural(waiting, 'change')} waiting on this device.`}
           testID={summaryIds.waiting}
         />
       )}

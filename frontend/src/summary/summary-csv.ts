@@ -10,7 +10,7 @@ import {
 } from '@waybills/domain';
 import Papa from 'papaparse';
 
-import { NO_COUNTERPARTY } from './words';
+import { NO_COUNTERPARTY } from './figure';
 
 const COLUMNS = ['Branch', 'Date', 'Group', 'Name', 'Waybills', 'Amount', ...Object.values(DUE_WORDS)];
 

@@ -6,13 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { summaryIds } from '@/constants/test-ids/summary';
 import { column, FormScroll } from '@/src/components/form-scroll';
+import { goBack } from '@/src/components/go-back';
 import { Header } from '@/src/components/header';
 import { IconButton } from '@/src/components/icon-button';
 import { Screen } from '@/src/components/screen';
 import { toast } from '@/src/components/toast';
 import { useWorkspace } from '@/src/hooks/workspace';
 import { shareCsv } from '@/src/platform/share-csv';
-import { messageOf } from '@/src/sync/context';
+import { messageOf } from '@/src/sync/message-of';
 import { space } from '@/src/theme';
 
 import { DayFigures } from './day-figures';
@@ -40,7 +41,7 @@ export function SummaryScreen(): ReactElement {
         <Header
           title="Day summary"
           subtitle={`${branch.name} · ${branch.code}`}
-          onBack={() => (router.canGoBack() ? router.back() : router.replace('/'))}
+          onBack={goBack}
           backTestID={summaryIds.back}
         >
           <IconButton

@@ -1,4 +1,4 @@
-import { DUE_WORDS, formatMoney, signedMoney, type Cents, type DayFigure } from '@waybills/domain';
+import { DUE_WORDS, formatMoney, plural, signedMoney, type Cents, type DayFigure } from '@waybills/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +8,6 @@ import { Tile } from '@/src/components/tile';
 import type { Tone } from '@/src/theme';
 
 import type { PartProps } from './figure';
-import { waybillCount } from './words';
 
 /** The four figures that a supervisor comes for, the drawer first. */
 export function Takings({ summary, onOpen }: PartProps): ReactElement {
@@ -26,7 +25,7 @@ export function Takings({ summary, onOpen }: PartProps): ReactElement {
   return (
     <Row wrap>
       {tile('dueNow', DUE_WORDS.dueNowCents, summary.dueNowCents, 'In the drawer', 'green')}
-      {tile('all', 'Total', summary.totalCents, waybillCount(summary.count))}
+      {tile('all', 'Total', summary.totalCents, plural(summary.count, 'waybill'))}
       {tile('dueOnDelivery', DUE_WORDS.dueOnDeliveryCents, summary.dueOnDeliveryCents, 'From consignees')}
       {tile('cod', 'Cash on delivery', summary.codCents, 'Outside the total')}
     </Row>

@@ -1,6 +1,6 @@
 import { LIMITS, type Party } from '@waybills/domain';
 
-import { partySearchKeys } from '../store/select-parties';
+import { partySearchKeys } from '../store/search-parties';
 import { latestChange, withParties } from '../store/shelves';
 import type { Cache } from './cache';
 import type { Context } from './context';
@@ -19,7 +19,7 @@ export function createAddressBook({ client, clock }: Context, { parties: shelves
   function prepareForSearch(rows: readonly Party[], from = 0): void {
     if (from === 0 && prepared.has(rows)) return;
     prepared.add(rows);
-    rows.slice(from, from + PREPARED_AT_ONCE).forEach(partySearchKeys);
+    for (const party of rows.slice(from, from + PREPARED_AT_ONCE)) partySearchKeys(party);
     if (from + PREPARED_AT_ONCE < rows.length) clock.after(0, () => prepareForSearch(rows, from + PREPARED_AT_ONCE));
   }
 

@@ -4,8 +4,9 @@ import { selectCurrentBranch } from '../store/select-directory';
 import { trimWaybills } from '../store/shelves';
 import type { RefreshParties } from './address-book';
 import type { Cache } from './cache';
-import { painted, within, type Context } from './context';
+import type { Context } from './context';
 import type { Load } from './loads';
+import { painted, within } from './waiting';
 import type { WaybillList } from './waybill-list';
 
 /** A large address book takes a while to read, so the list goes first, but a slow server must not hold the book back. */

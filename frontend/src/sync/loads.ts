@@ -1,6 +1,7 @@
 import { Unreachable } from '../api/client';
 import { loadTable } from '../store/store';
-import { messageOf, type Context } from './context';
+import type { Context } from './context';
+import { messageOf } from './message-of';
 
 export type Load = (key: string, read: () => Promise<void>) => Promise<void>;
 

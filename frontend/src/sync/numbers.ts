@@ -4,7 +4,8 @@ import * as z from 'zod';
 import { blocksSchema, type Blocks } from '../store/number-blocks';
 import { NOT_STORED, safeUpdate } from '../store/safe-update';
 import { KEYS } from '../store/storage-keys';
-import { within, type Context } from './context';
+import type { Context } from './context';
+import { within } from './waiting';
 
 const SERVER_WAIT_MS = 2_000;
 

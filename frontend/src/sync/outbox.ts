@@ -2,10 +2,11 @@ import type { Refusal } from '@waybills/domain';
 
 import type { PendingOp, RecordQueue } from '../store/pending-op';
 import { NOT_STORED } from '../store/safe-update';
-import { within, type Context } from './context';
+import type { Context } from './context';
 import { reopened } from './op-steps';
 import type { Queue } from './queue';
 import type { Sender } from './sender';
+import { within } from './waiting';
 
 /** Long enough for a clash to show in the editor, short enough for a waiting customer. */
 const ANSWER_WAIT_MS = 2_500;
@@ -14,7 +15,7 @@ const ANSWER_WAIT_MS = 2_500;
 export type NotStored = { kind: 'notStored'; message: string };
 
 /** The rules say no, and nothing was stored. */
-export type NotAllowed = { kind: 'notAllowed'; refusal: Refusal };
+export type NotAllowed = { kind: 'notAllowed' } & Refusal;
 
 /** A write's new ops, or why there are none. */
 export type Plan<Op extends PendingOp, Stop> = { kind: 'planned'; queue: RecordQueue<Op> } | Stop;

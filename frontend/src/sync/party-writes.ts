@@ -46,7 +46,7 @@ function planParty(
 
   const role = selectRoleInOrganization(state, orgId) ?? 'clerk';
   const verdict = judgePartySave(role, under, { ...wanted, version: under?.version ?? 0 });
-  if (verdict.kind === 'refused') return { kind: 'notAllowed', refusal: verdict.refusal };
+  if (verdict.kind === 'refused') return { kind: 'notAllowed', ...verdict.refusal };
   if (!attention && under && sameParty(under, verdict.input)) return { kind: 'planned', queue };
 
   const payload = afterPartySave(verdict.input, { id, orgId, at: new Date(context.clock.now()).toISOString() });

@@ -78,7 +78,7 @@ export function planSave(standing: Standing, edit: WaybillEdit): Plan<WaybillOp,
     // The cash was taken on the day of the refused submit, not on the day of its correction.
     submittedOn: attention?.mine.submittedOn,
   });
-  if (verdict.kind === 'refused') return { kind: 'notAllowed', refusal: verdict.refusal };
+  if (verdict.kind === 'refused') return { kind: 'notAllowed', ...verdict.refusal };
 
   // A second tap, or a save without an edit, writes nothing.
   if (!attention && under?.status === status && sameContent(under, verdict.input)) return { kind: 'planned', queue };
@@ -102,7 +102,7 @@ export function planVoid(standing: Standing, shown: Waybill, reason: string): Pl
   const { role, queue } = standing;
   const { waybill, attention } = viewFor(standing, shown) ?? { waybill: shown, attention: null };
   const verdict = judgeVoid(role, waybill, { reason });
-  if (verdict.kind === 'refused') return { kind: 'notAllowed', refusal: verdict.refusal };
+  if (verdict.kind === 'refused') return { kind: 'notAllowed', ...verdict.refusal };
 
   const voidOn = (base: Waybill | null): WaybillOp => ({
     ...opOn(standing, waybill, base),

@@ -53,7 +53,7 @@ test('an offline submit closes the charges to a clerk at once', async () => {
   const { waybill } = await app.enter();
   expect(await app.edit(waybill, { freightCents: 1, status: 'draft' })).toMatchObject({
     kind: 'notAllowed',
-    refusal: { code: 'forbidden' },
+    code: 'forbidden',
   });
   expect(app.ops()).toHaveLength(1);
 });

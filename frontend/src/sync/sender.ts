@@ -1,7 +1,8 @@
 import type { PendingOp } from '../store/pending-op';
 import { retryTable, type State } from '../store/store';
 import { ask, type Reply } from './ask';
-import { messageOf, type Context } from './context';
+import type { Context } from './context';
+import { messageOf } from './message-of';
 import { confirmed, failed, frozenForSending, refused } from './op-steps';
 import type { Queue } from './queue';
 

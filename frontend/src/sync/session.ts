@@ -5,7 +5,7 @@ import { createTurns } from '../platform/turns';
 import { NOT_STORED, withRoom } from '../store/safe-update';
 import { KEYS, ownerOf } from '../store/storage-keys';
 import { decode, encode } from '../store/stored-format';
-import { messageOf } from './context';
+import { messageOf } from './message-of';
 import { parseServerUrl } from './server-url';
 import { readStoredWork, setAside, type Damaged } from './stored-work';
 import { lendTokens, NO_TOKENS } from './token-keeper';

@@ -6,7 +6,7 @@ import type { RecordQueue } from '../store/pending-op';
 import { recordQueueSchema } from '../store/pending-op-schema';
 import { KEYS } from '../store/storage-keys';
 import { decode } from '../store/stored-format';
-import { messageOf } from './context';
+import { messageOf } from './message-of';
 
 export type Damaged = { key: string; text: string; problem: string };
 

@@ -32,7 +32,7 @@ export type WaybillWrites = {
   deleteDraft(waybill: Waybill): Promise<NotAllowed | NotStored | null>;
 };
 
-const notAllowed = (message: string): NotAllowed => ({ kind: 'notAllowed', refusal: forbidden(message) });
+const notAllowed = (message: string): NotAllowed => ({ kind: 'notAllowed', ...forbidden(message) });
 
 export function createWaybillWrites(context: Context, cache: Cache, outbox: Outbox): WaybillWrites {
   const { store } = context;

@@ -1,3 +1,4 @@
+import { dotted } from '@waybills/domain';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -11,6 +12,7 @@ import { useAge } from '@/src/hooks/use-age';
 import { useAppSelector, useWorkspace } from '@/src/hooks/workspace';
 import type { OpenForm } from '@/src/store/open-form';
 import { NOT_STORED } from '@/src/store/safe-update';
+import { selectLostBranch } from '@/src/store/select-directory';
 import { selectListedForms } from '@/src/store/select-waybills';
 
 type Shared = { onResume(id: string): void; style: StyleProp<ViewStyle> };
@@ -34,7 +36,7 @@ function UnsavedForm({
 }: Shared & { kept: OpenForm }): ReactElement {
   const { forms } = useWorkspace();
   const age = useAge(keptAt);
-  const lost = useAppSelector((state) => state.directory.lostBranches.find(({ branch }) => branch.id === branchId));
+  const lost = useAppSelector((state) => selectLostBranch(state, branchId));
   const names = [form.number, form.consignorName, form.consigneeName].map((name) => name.trim().slice(0, 40));
 
   async function discard(): Promise<void> {
@@ -53,7 +55,7 @@ function UnsavedForm({
       tone="amber"
       icon="create-outline"
       title={base ? 'Unsaved edits' : 'Unsaved waybill'}
-      message={[lost && `${lost.branch.code}, no access`, ...names, `Typed ${age}`].filter(Boolean).join(' · ')}
+      message={dotted(lost && `${lost.code}, no access`, ...names, `Typed ${age}`)}
       testID={waybillIds.unsaved}
       style={style}
     >

@@ -1,9 +1,11 @@
 import {
+  dotted,
   formatDate,
   formatMeasure,
   formatMoney,
   MERGE_PARTS,
   METHOD_WORDS,
+  plural,
   signedMoney,
   totalCents,
   VOLUME,
@@ -48,19 +50,17 @@ export const FIELD_NAMES: Record<FieldChange['field'] | MergePart, string> = {
   voidReason: 'Reason',
 };
 
-const joined = (parts: unknown[], between = ' · '): string => parts.filter(Boolean).join(between);
-
 export function describeMeasures({ packages, weightKg, volumeM3 }: Omit<CargoLine, 'id' | 'name'>): string {
-  return joined([
-    `${packages} ${packages === 1 ? 'package' : 'packages'}`,
+  return dotted(
+    plural(packages, 'package'),
     weightKg && `${formatMeasure(weightKg, WEIGHT)} kg`,
     volumeM3 && `${formatMeasure(volumeM3, VOLUME)} m³`,
-  ]);
+  );
 }
 
-const describeCargo = (line: CargoLine): string => joined([line.name, describeMeasures(line)]);
+const describeCargo = (line: CargoLine): string => dotted(line.name, describeMeasures(line));
 const describeLedger = (line: LedgerLine): string =>
-  joined([signedMoney(line.amountCents, line.direction), line.label, line.counterparty]);
+  dotted(signedMoney(line.amountCents, line.direction), line.label, line.counterparty);
 
 /** A stored value in the counter's words, a line for each of a list's lines. */
 export function describeValue(field: FieldChange['field'], value: unknown, cities: Cities): string {
@@ -82,5 +82,5 @@ export function describePart(part: MergePart, content: WaybillContent, cities: C
     const words = describeValue(field, value, cities);
     return field === 'settlementMethod' ? words : value !== 0 && `${FIELD_NAMES[field]} ${words}`;
   });
-  return joined([...lines, `Total ${formatMoney(totalCents(content))}`], '\n');
+  return [...lines, `Total ${formatMoney(totalCents(content))}`].filter(Boolean).join('\n');
 }

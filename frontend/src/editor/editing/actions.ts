@@ -90,7 +90,7 @@ export function actionsOf({ waybills, queue, store }: Workspace, editing: Editin
         };
         if (!(await confirm({ ...question, confirmLabel: 'Delete', danger: true }))) return;
         const stop = await waybills.deleteDraft(waybill);
-        if (stop) return saver.failure.set(stop.kind === 'notStored' ? stop.message : stop.refusal.message);
+        if (stop) return saver.failure.set(stop.message);
         await keeper.discard();
         toast({ message: 'Draft deleted' });
         host.onClosed();

@@ -1,6 +1,7 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
 import { createSlot, type Slot } from '@/src/components/slot';
+import { useProvided } from '@/src/hooks/use-provided';
 import type { Workspace } from '@/src/sync/workspace';
 
 import { createFieldMap, type FieldMap } from '../form/field-map';
@@ -51,7 +52,5 @@ export function createEditing(workspace: Workspace, form: Form, opening: Opening
 export const EditingContext = createContext<Editing | null>(null);
 
 export function useEditing(): Editing {
-  const editing = use(EditingContext);
-  if (!editing) throw new Error('useEditing needs an open editor above it.');
-  return editing;
+  return useProvided(EditingContext);
 }

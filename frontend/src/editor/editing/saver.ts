@@ -106,8 +106,8 @@ export function createSaver(
         fields.scrollToTop();
         return goTo(outcome.refusal.fields ?? {}, 'server');
       case 'notAllowed':
-        failure.set(outcome.refusal.message);
-        return goTo(outcome.refusal.fields ?? {}, 'server');
+        failure.set(outcome.message);
+        return goTo(outcome.fields ?? {}, 'server');
       case 'notStored':
         failure.set(outcome.message);
         return null;

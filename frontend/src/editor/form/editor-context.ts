@@ -1,5 +1,7 @@
 import type { Branch, Role, WaybillStatus } from '@waybills/domain';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+
+import { useProvided } from '@/src/hooks/use-provided';
 
 import type { FieldMap } from './field-map';
 
@@ -20,7 +22,5 @@ export type Editor = {
 export const EditorContext = createContext<Editor | null>(null);
 
 export function useEditor(): Editor {
-  const editor = use(EditorContext);
-  if (!editor) throw new Error('useEditor needs an open editor above it.');
-  return editor;
+  return useProvided(EditorContext);
 }

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { fieldBox } from '@/src/components/field';
-import { TextField, type TextFieldProps } from '@/src/components/text-field';
+import { nextKey, TextField, type TextFieldProps } from '@/src/components/text-field';
 
 import { useEditor } from './editor-context';
 import type { TextPath } from './field-order';
@@ -35,13 +35,7 @@ export function FormField({ path, keys, error, errorApart, ...props }: FormField
 
   return (
     <TextField
-      {...(!props.multiline && {
-        enterKeyHint: 'next',
-        submitBehavior: 'submit',
-        // The web build knows only the older name of `submitBehavior`.
-        blurOnSubmit: false,
-        onSubmitEditing: () => keys?.pickMarked() || editor.fields.focusAfter(path),
-      })}
+      {...(!props.multiline && nextKey(() => keys?.pickMarked() || editor.fields.focusAfter(path)))}
       onKeyPress={keys?.onKeyPress}
       {...props}
       ref={place}

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { matchesSearch, searchTerms, type City, type Party, type PartyType, type Waybill } from '@waybills/domain';
+import { dotted, type City, type Party, type PartyType, type Waybill } from '@waybills/domain';
 
-import { partySearchKeys, selectParties } from '@/src/store/select-parties';
+import { searchParties } from '@/src/store/search-parties';
+import { selectParties } from '@/src/store/select-parties';
 import type { State } from '@/src/store/store';
 
 import { selectPastWaybills } from '../past-waybills';
@@ -65,16 +66,10 @@ export function selectIsInBook(state: State, branch: Where, type: PartyType, par
 }
 
 export function findParties(known: readonly KnownParty[], typed: string, limit = Infinity): KnownParty[] {
-  const terms = searchTerms(typed);
-  const found: KnownParty[] = [];
-  for (const party of known) {
-    if (found.length >= limit) break;
-    if (terms.text === '' || matchesSearch(partySearchKeys(party), terms)) found.push(party);
-  }
-  return found;
+  return searchParties(known, (party) => party, typed, limit);
 }
 
 /** What tells two parties of one name apart. */
 export function describeParty({ phone, cityId }: KnownParty, cities: ReadonlyMap<string, City>): string {
-  return [phone, cities.get(cityId ?? '')?.name].filter(Boolean).join(' · ');
+  return dotted(phone, cities.get(cityId ?? '')?.name);
 }

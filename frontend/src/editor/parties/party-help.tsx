@@ -1,4 +1,4 @@
-import { canEditParties, METHOD_WORDS, phoneDigits, type PartyType, type WaybillForm } from '@waybills/domain';
+import { canEditParties, dotted, METHOD_WORDS, phoneDigits, type PartyType, type WaybillForm } from '@waybills/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -13,10 +13,9 @@ import { selectCitiesById } from '@/src/store/select-directory';
 import { useEditor } from '../form/editor-context';
 import type { Suggestion, SuggestionKeys } from '../form/suggestion-keys';
 import { SuggestionStrip } from '../form/suggestion-strip';
-import { describeParty, findParties, selectIsInBook } from './known-parties';
+import { describeParty, findParties, selectIsInBook, selectKnownParties } from './known-parties';
 import type { PartyFiller } from './party-filler';
 import { SavePartyButton } from './save-party-button';
-import { useKnownParties } from './use-known-parties';
 
 const SUGGESTED = 3;
 
@@ -32,7 +31,7 @@ export function PartyHelp({ type, filler, keys }: Props): ReactElement {
   });
   const { branch, role, waybillId } = useEditor();
   const cities = useAppSelector(selectCitiesById);
-  const known = useKnownParties(type);
+  const known = useAppSelector((state) => selectKnownParties(state, branch, type));
   const hasConsignee = useWatch({
     name: ['consigneeName', 'consigneePhone'],
     compute: (texts: string[]) => type === 'consignee' || texts.some(Boolean),
@@ -61,13 +60,11 @@ export function PartyHelp({ type, filler, keys }: Props): ReactElement {
       }));
   const shipment = last && {
     label: `Same as last time: to ${last.consigneeName}`,
-    detail: [
+    detail: dotted(
       cities.get(last.destCityId ?? '')?.name,
       last.cargoLines[0]?.name,
       METHOD_WORDS[last.settlementMethod].name,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
     testID: editorIds.lastShipment,
     pick: () => filler.takeShipment(last),
   };

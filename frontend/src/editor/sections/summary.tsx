@@ -1,4 +1,4 @@
-import { canVoid, formatDate, sumCargo, type Waybill } from '@waybills/domain';
+import { canVoid, dotted, formatDate, sumCargo, type Waybill } from '@waybills/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -48,9 +48,7 @@ export function Summary({ waybill, view, actions }: Props): ReactElement {
             </Text>{' '}
             {city(waybill.destCityId)}
           </Text>
-          <Text color="secondary">
-            {[describeMeasures(sumCargo(waybill.cargoLines)), printed].filter(Boolean).join(' · ')}
-          </Text>
+          <Text color="secondary">{dotted(describeMeasures(sumCargo(waybill.cargoLines)), printed)}</Text>
         </View>
         {role && (
           <Row wrap>
