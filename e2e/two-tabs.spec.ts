@@ -54,3 +54,14 @@ test('a tab cannot replace a draft that another tab has saved since', async ({ p
     { consigneeName: 'First tab', version: 1 },
   ]);
 });
+
+test('a list at its top stays there when a notice and then a new waybill arrive', async ({ page, apiAs }) => {
+  const other = await openSecondTab(page);
+  await startWaybill(other);
+  await expect(page.getByTestId('waybill-unsaved')).toBeVisible();
+
+  await (await apiAs('clerk')).save('SH01', { number: 'TABS-NEWEST' });
+  await page.getByTestId('waybill-refresh').click();
+  await expect(page.getByTestId('waybill-row-TABS-NEWEST')).toBeAttached();
+  expect(await page.getByTestId('waybill-list').evaluate((list) => list.scrollTop)).toBe(0);
+});

@@ -2,7 +2,6 @@ import { useEffect, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useIsPickingBranch } from '@/src/branches/branch-sheet';
-import type { ListRef } from '@/src/components/list';
 import { afterPaint } from '@/src/platform/after-paint';
 
 /** The list's header with the tab bar, and one row, at their smallest. */
@@ -16,7 +15,7 @@ const ROW_HEIGHT = 102;
 export function useFirstScreenful<Row>(
   branchId: string,
   rows: readonly Row[],
-  scroller: RefObject<ListRef<Row> | null>,
+  scrolled: RefObject<number>,
 ): readonly Row[] {
   const screenful = Math.ceil((useWindowDimensions().height - BARS_HEIGHT) / ROW_HEIGHT);
   const picking = useIsPickingBranch();
@@ -24,9 +23,9 @@ export function useFirstScreenful<Row>(
   const [wholeIn, setWholeIn] = useState<string | null>(null);
 
   useEffect(() => {
-    const isShed = !hasRows || (picking && !scroller.current?.getAbsoluteLastScrollOffset());
+    const isShed = !hasRows || (picking && scrolled.current <= 0);
     return afterPaint(() => setWholeIn(isShed ? null : branchId));
-  }, [branchId, hasRows, picking, scroller]);
+  }, [branchId, hasRows, picking, scrolled]);
 
   return wholeIn === branchId || rows.length <= screenful ? rows : rows.slice(0, screenful);
 }

@@ -26,8 +26,8 @@ export function WaybillList({ branchId, desk }: { branchId: string; desk: Desk }
   const offline = useIsOffline();
   const { filter, paneId, open, start } = desk;
   const list = useWaybillRows(branchId, filter);
-  const scroller = useReadingPlace(branchId, filter, list.rows);
-  const rows = useFirstScreenful(branchId, list.rows, scroller);
+  const { scroller, offset, onScroll } = useReadingPlace(branchId, filter, list.rows);
+  const rows = useFirstScreenful(branchId, list.rows, offset);
   const [pulled, setPulled] = useState(false);
 
   function refresh(): Promise<void> {
@@ -47,6 +47,7 @@ export function WaybillList({ branchId, desk }: { branchId: string; desk: Desk }
       <FloatingButton label="New waybill" onPress={start} testID={waybillIds.add} />
       <List
         ref={scroller}
+        onScroll={onScroll}
         testID={waybillIds.list}
         data={rows}
         keyExtractor={idOf}
